@@ -1,0 +1,19 @@
+const ESM_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'jsonc-parser',
+  'uuid',
+  'yaml',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 30_000,
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
