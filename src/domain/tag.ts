@@ -1,0 +1,5 @@
+export interface Tag {
+  id: string;
+  name: string;
+  snippetCount: number;
+}
