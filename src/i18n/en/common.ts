@@ -1,0 +1,38 @@
+import type { AccentColor, SortMode, ViewMode } from '../../domain/settings';
+import { formatCount } from './formatCount';
+
+export const common = {
+  appName: 'Snipwell',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  none: 'None',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  createNamed: (name: string) => `Create “${name}”`,
+  noMatch: (query: string) => `Nothing matches '${query}'.`,
+  snippetCount: (count: number) => formatCount(count, 'snippet'),
+  omittedCharacters: (count: number) => `… ${formatCount(count, 'more character')}`,
+  readFailedTitle: 'Couldn’t read your library',
+  readFailedMessage: 'Nothing was changed. Try again.',
+  writeFailed: 'Couldn’t save. Check free storage and try again.',
+  tabs: { Library: 'Library', Collections: 'Collections', Search: 'Search', Settings: 'Settings' },
+  viewModes: { grid: 'Grid', list: 'List' } satisfies Record<ViewMode, string>,
+  sortModes: { recent: 'Recent', title: 'Title A–Z', copies: 'Most copied' } satisfies Record<SortMode, string>,
+  colorNames: {
+    '#58a6ff': 'Blue',
+    '#4fd1c5': 'Teal',
+    '#7cd992': 'Green',
+    '#f2cc60': 'Yellow',
+    '#f6a66f': 'Orange',
+    '#ff8f87': 'Coral',
+    '#f78fc4': 'Pink',
+    '#bc9cff': 'Violet',
+  } satisfies Record<AccentColor, string>,
+};

@@ -1,0 +1,38 @@
+import { formatNumber } from '../formatNumber';
+import type { Messages } from '../messages';
+
+export const common: Messages['common'] = {
+  appName: 'Snipwell',
+  back: '返回',
+  cancel: '取消',
+  clear: '清除',
+  close: '关闭',
+  delete: '删除',
+  done: '完成',
+  loading: '正在加载',
+  moreActions: '更多操作',
+  none: '无',
+  retry: '重试',
+  save: '保存',
+  undo: '撤销',
+  createNamed: name => `新建“${name}”`,
+  noMatch: query => `没有与“${query}”匹配的内容。`,
+  snippetCount: count => `${formatNumber(count)} 个片段`,
+  omittedCharacters: count => `… 还有 ${formatNumber(count)} 个字符`,
+  readFailedTitle: '无法读取片段库',
+  readFailedMessage: '数据未被更改，请重试。',
+  writeFailed: '保存失败，请检查剩余存储空间后重试。',
+  tabs: { Library: '片段库', Collections: '合集', Search: '搜索', Settings: '设置' },
+  viewModes: { grid: '网格', list: '列表' },
+  sortModes: { recent: '最近更新', title: '按标题', copies: '最常复制' },
+  colorNames: {
+    '#58a6ff': '蓝色',
+    '#4fd1c5': '青色',
+    '#7cd992': '绿色',
+    '#f2cc60': '黄色',
+    '#f6a66f': '橙色',
+    '#ff8f87': '珊瑚色',
+    '#f78fc4': '粉色',
+    '#bc9cff': '紫色',
+  },
+};

@@ -1,0 +1,19 @@
+import type { Messages } from '../messages';
+import { common } from './common';
+import { dates } from './dates';
+import { library } from './library';
+import { selection } from './selection';
+import { snippet } from './snippet';
+import { startup } from './startup';
+import { validation } from './validation';
+
+export const zh: Messages = {
+  locale: 'zh',
+  common,
+  dates,
+  library,
+  selection,
+  snippet,
+  startup,
+  validation,
+};

@@ -1,0 +1,27 @@
+import type { Messages } from '../messages';
+
+export const library: Messages['library'] = {
+  newSnippet: '新建片段',
+  pinnedSection: '已置顶',
+  snippetsSection: '片段',
+  favorites: '收藏',
+  sortBy: '排序方式',
+  sortedBy: sortName => `排序方式：${sortName}`,
+  view: '视图',
+  emptyTitle: '还没有片段',
+  emptyMessage: '保存常用的代码。它们只存放在本机，离线也能使用。',
+  emptyIllustrationCode: '// 最好用的代码，\n// 随时都在身边\n',
+  importFile: '导入文件',
+  importFromApp: '从其他应用导入',
+  noFavoritesTitle: '这里还没有收藏',
+  noFavoritesMessage: '点按片段上的星标即可收藏。',
+  showAll: '显示全部片段',
+  noSelectionTitle: '未打开片段',
+  noSelectionMessage: '选择一个片段，即可在这里查看和复制。',
+  draftTitle: '未保存的草稿',
+  untitledDraft: '未命名片段',
+  continueDraft: '继续编辑',
+  discardDraft: '放弃',
+  discardDraftTitle: '放弃这份草稿？',
+  discardDraftMessage: '未保存的内容将会丢失。',
+};
