@@ -12,9 +12,11 @@ export function createFakeDocumentPicker(fileSystem: FakeFileSystem) {
   const queuedSelections: PickedDocument[][] = [];
   const contentsByUri = new Map<string, FakeDocument['content']>();
   const savedFiles: { name: string; mimeType: string; text: string }[] = [];
+  let documentCount = 0;
 
   function registerDocument({ name, content, byteCount = Buffer.byteLength(content) }: FakeDocument) {
-    const uri = `content://documents/${contentsByUri.size}`;
+    documentCount += 1;
+    const uri = `content://documents/${documentCount}`;
     contentsByUri.set(uri, content);
     return { uri, name, byteCount };
   }
@@ -32,8 +34,10 @@ export function createFakeDocumentPicker(fileSystem: FakeFileSystem) {
     copyToCache: jest.fn(async ({ uri, name }: PickedDocument) => {
       const content = contentsByUri.get(uri);
       if (content === undefined) {
-        throw new Error(`uri "${uri}" did not come from pickDocuments`);
+        throw new Error(`uri "${uri}" is unknown or was already copied`);
       }
+      // iOS moves the picked file, so a second copy fails there.
+      contentsByUri.delete(uri);
       return fileSystem.addFile(name, content);
     }),
     saveFile: jest.fn(async ({ path, name, mimeType }: LocalFile): Promise<'saved' | 'canceled'> => {
