@@ -13,6 +13,7 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
+  testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 30_000,
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],

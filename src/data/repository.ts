@@ -13,6 +13,7 @@ import type {
   SnippetVersion,
 } from '../domain/snippet';
 import type { Tag } from '../domain/tag';
+import type { Membership, StoredSnippet } from './snippets/storedSnippet';
 
 export interface PageRequest {
   offset: number;
@@ -39,7 +40,7 @@ export interface SnippetCounts {
 export interface SearchRequest extends PageRequest {
   query: string;
   filters: SearchFilters;
-  /** An aborted request that has not started is never sent to the database. */
+  /** An aborted request that has not started rejects, and is never sent to the database. */
   signal?: AbortSignal;
 }
 
@@ -49,7 +50,10 @@ export interface SearchPage {
 }
 
 /** Everything that Undo needs to put deleted snippets back. Callers treat it as opaque. */
-export type DeletedSnippets = LibraryRecords;
+export interface DeletedSnippets {
+  snippets: StoredSnippet[];
+  memberships: Membership[];
+}
 
 /** What happens to a stored snippet that has a record's id. */
 export type MergeStrategy = 'replaceWithNewer' | 'keepStored';

@@ -1,4 +1,5 @@
 import { countCodePoints } from './codePoints';
+import type { SnippetInput } from './snippet';
 import type { ValidationProblem } from './validationProblem';
 
 // Lengths are in Unicode code points.
@@ -74,4 +75,16 @@ export function validateTags(tags: string[]): ValidationProblem | null {
     return { code: 'tooManyTags', params: { count: distinctTags.length, limit: MAX_TAG_COUNT } };
   }
   return distinctTags.map(validateTag).find(problem => problem !== null) ?? null;
+}
+
+/** Returns the first problem of the fields that have limits. */
+export function validateSnippet(
+  snippet: Pick<SnippetInput, 'title' | 'code' | 'description' | 'tags'>,
+): ValidationProblem | null {
+  return (
+    validateTitle(snippet.title) ??
+    validateCode(snippet.code) ??
+    validateDescription(snippet.description) ??
+    validateTags(snippet.tags)
+  );
 }

@@ -28,3 +28,10 @@ export class ValidationError extends Error {
     super(`Validation failed with code ${problem.code} and params ${JSON.stringify(problem.params)}`);
   }
 }
+
+/** Throws `ValidationError` unless `problem` is null. */
+export function assertValid(problem: ValidationProblem | null): void {
+  if (problem !== null) {
+    throw new ValidationError(problem);
+  }
+}

@@ -1,0 +1,71 @@
+import type { SearchField, SearchResult } from '../../domain/search';
+import { buildCodeExcerpt, buildDescriptionExcerpt } from '../../domain/searchExcerpt';
+import { parseSearchTerms } from '../../domain/searchText';
+import type { StatementExecutor } from '../database';
+import type { SearchPage, SearchRepository, SearchRequest } from '../repository';
+import type { RepositoryContext } from '../repositoryContext';
+import { SUMMARY_COLUMNS, toSummary, type SummaryRow } from '../snippets/readSnippets';
+import { executeForIds } from '../statements';
+import { createTaskQueue } from '../taskQueue';
+import { rankSnippets, SEARCH_FIELDS } from './rankSnippets';
+
+interface ResultRow extends SummaryRow, Record<`${SearchField}Matches`, number> {
+  description: string;
+  /** Null unless the code holds a term. */
+  code: string | null;
+}
+
+function buildFieldCondition(field: SearchField): string {
+  return `EXISTS (SELECT 1 FROM json_each(?2) AS term WHERE instr(search.${field}, term.value))`;
+}
+
+async function readResults(
+  transaction: StatementExecutor,
+  snippetIds: string[],
+  searchTerms: string[],
+): Promise<SearchResult[]> {
+  const rows = await executeForIds<ResultRow>(
+    transaction,
+    `SELECT ${SUMMARY_COLUMNS}, snippet.description,
+       ${SEARCH_FIELDS.map(field => `${buildFieldCondition(field)} AS ${field}Matches`).join(', ')},
+       iif(${buildFieldCondition('code')}, (SELECT code FROM snippet_code WHERE snippet_row_id = row_id), NULL) AS code
+     FROM json_each(?1) AS requested
+       CROSS JOIN snippet ON snippet.id = requested.value
+       CROSS JOIN snippet_search AS search ON search.snippet_row_id = row_id
+     ORDER BY requested.key`,
+    snippetIds,
+    [JSON.stringify(searchTerms)],
+  );
+  return rows.map(row => ({
+    snippet: toSummary(row),
+    matchedFields: SEARCH_FIELDS.filter(field => row[`${field}Matches`]),
+    codeExcerpt: row.code === null ? null : buildCodeExcerpt(row.code, searchTerms),
+    descriptionExcerpt: row.descriptionMatches ? buildDescriptionExcerpt(row.description, searchTerms) : null,
+  }));
+}
+
+function assertNotAborted({ signal }: SearchRequest): void {
+  if (signal?.aborted) {
+    throw new Error('The search request was aborted through its signal before it started');
+  }
+}
+
+async function runSearch(transaction: StatementExecutor, request: SearchRequest): Promise<SearchPage> {
+  // The request may have waited behind a long write.
+  assertNotAborted(request);
+  const searchTerms = parseSearchTerms(request.query);
+  const { snippetIds, totalCount } = await rankSnippets(transaction, searchTerms, request);
+  return { results: await readResults(transaction, snippetIds, searchTerms), totalCount };
+}
+
+export function createSearchRepository({ database }: RepositoryContext): SearchRepository {
+  // A call cannot be withdrawn from the database's queue, so searches wait here and enter it one at a time.
+  const enqueueSearch = createTaskQueue();
+  return {
+    searchSnippets: request =>
+      enqueueSearch(() => {
+        assertNotAborted(request);
+        return database.runTransaction(transaction => runSearch(transaction, request));
+      }),
+  };
+}
