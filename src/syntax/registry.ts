@@ -1,5 +1,5 @@
 import * as languages from './languages';
-import type { LanguageDefinition, LanguageInfo } from './types';
+import type { Grammar, LanguageDefinition, LanguageInfo } from './types';
 
 export type LanguageKey = keyof typeof languages;
 type Language = LanguageDefinition<LanguageKey>;
@@ -7,8 +7,9 @@ type Language = LanguageDefinition<LanguageKey>;
 export const PLAIN_TEXT_KEY = 'plaintext';
 export const LANGUAGES: Language[] = Object.values(languages);
 
-const LANGUAGES_BY_KEY = new Map<string, Language>(
-  LANGUAGES.map(language => [language.key, language]),
+const LANGUAGES_BY_KEY = new Map<string, Language>(LANGUAGES.map(language => [language.key, language]));
+const LANGUAGES_BY_NAME = new Map(
+  LANGUAGES.flatMap(language => listNames(language).map(name => [name, language] as const)),
 );
 
 function toLanguageInfo({ key, name, color }: Language): LanguageInfo {
@@ -16,11 +17,7 @@ function toLanguageInfo({ key, name, color }: Language): LanguageInfo {
 }
 
 function listNames(language: Language): string[] {
-  return [
-    language.key,
-    language.name.toLowerCase(),
-    ...(language.aliases ?? []),
-  ];
+  return [language.key, language.name.toLowerCase(), ...(language.aliases ?? [])];
 }
 
 /** An unknown `languageKey` is its own display name, with the color of plain text. */
@@ -31,19 +28,21 @@ export function getLanguage(languageKey: string): LanguageInfo {
     : { key: languageKey, name: languageKey, color: languages.plaintext.color };
 }
 
+export function getGrammar(languageKey: string): Grammar {
+  return (LANGUAGES_BY_KEY.get(languageKey) ?? languages.plaintext).grammar;
+}
+
+export function findLanguage(nameOrAlias: string): Language | undefined {
+  return LANGUAGES_BY_NAME.get(nameOrAlias.trim().toLowerCase());
+}
+
 /** Matches a key, display name or alias, ignoring case. */
 export function findLanguageKey(nameOrAlias: string): LanguageKey | null {
-  const name = nameOrAlias.trim().toLowerCase();
-  const language =
-    LANGUAGES_BY_KEY.get(name) ??
-    LANGUAGES.find(candidate => listNames(candidate).includes(name));
-  return language?.key ?? null;
+  return findLanguage(nameOrAlias)?.key ?? null;
 }
 
 /** Matches the whole base name, then the extension, then the name without its extension ("Dockerfile.dev"). */
-export function findLanguageKeyByFileName(
-  fileName: string,
-): LanguageKey | null {
+export function findLanguageKeyByFileName(fileName: string): LanguageKey | null {
   const baseName = fileName.trim().toLowerCase().split(/[/\\]/).pop() ?? '';
   const dotIndex = baseName.lastIndexOf('.');
   const stem = dotIndex < 0 ? baseName : baseName.slice(0, dotIndex);
@@ -76,15 +75,9 @@ export function searchLanguages(query: string): LanguageInfo[] {
   const term = query.trim().toLowerCase();
   return LANGUAGES.map(language => ({
     language,
-    rank:
-      term === '' && language.key === PLAIN_TEXT_KEY
-        ? 0
-        : rankMatch(language, term),
+    rank: term === '' && language.key === PLAIN_TEXT_KEY ? 0 : rankMatch(language, term),
   }))
     .filter(({ rank }) => rank >= 0)
-    .sort(
-      (left, right) =>
-        left.rank - right.rank || compareNames(left.language, right.language),
-    )
+    .sort((left, right) => left.rank - right.rank || compareNames(left.language, right.language))
     .map(({ language }) => toLanguageInfo(language));
 }

@@ -1,20 +1,118 @@
-import type { LanguageDefinition } from '../types';
+import { DIGITS, LETTERS } from '../characters';
+import {
+  createCodeRule,
+  createNestedRule,
+  HASH_COMMENT,
+  LINE_END,
+  NUMBER,
+  PARENTHESES,
+  PLAIN_WORDS,
+  SPACED_HASH_COMMENT,
+} from '../rules/common';
+import { BACKSLASH_ESCAPE, createStringRule } from '../rules/strings';
+import type { Grammar, LanguageDefinition, Rule } from '../types';
+
+// Options, paths and globs are single words.
+const WORD_CHARACTERS = '-+./:,@%~^*?#';
+
+const ESCAPE: Rule = { ...BACKSLASH_ESCAPE, type: 'plain' };
+const INTEGER: Rule = { triggers: DIGITS, pattern: /\d+(?![^\s;)\]])/y, type: 'number' };
+const VARIABLES: Rule[] = [
+  { triggers: '$', pattern: /\$(?:[A-Za-z_]\w*|[\d#?@*!$-])/y, type: 'type' },
+  { ...createNestedRule('{', '}', 'type', [LINE_END]), pattern: '${' },
+];
+const ARITHMETIC: Rule = {
+  triggers: '$(',
+  pattern: /\$?\(\(/y,
+  type: 'punctuation',
+  push: {
+    vocabulary: PLAIN_WORDS,
+    rules: [{ triggers: ')', pattern: /\)\)(?!\))/y, type: 'punctuation', pop: true }, LINE_END, NUMBER, ...VARIABLES],
+  },
+};
+const BACKTICK_SUBSTITUTION: Rule = {
+  triggers: '`',
+  pattern: /(`)([^`]*)(`?)/y,
+  type: ['punctuation', { language: 'bash' }, 'punctuation'],
+};
+const QUOTED_VARIABLE: Rule = {
+  triggers: '$',
+  pattern: /(\$(?:\{[#!]?)?)([A-Za-z_]\w*|[\d#?@*!$])/y,
+  type: ['string', 'type'],
+};
+
+// Quotes inside a command substitution do not close the string around it: "$(dirname "$0")".
+const quotedSubstitution: Grammar = { textType: 'string', rules: [] };
+const EXPANDED_STRING = createStringRule('"', {
+  isMultiline: true,
+  rules: [QUOTED_VARIABLE, { pattern: '$(', type: 'string', push: quotedSubstitution }],
+});
+const LITERAL_STRING = createStringRule("'", { isRaw: true, isMultiline: true });
+quotedSubstitution.rules.push(
+  { pattern: '(', type: 'string', push: quotedSubstitution },
+  { pattern: ')', type: 'string', pop: true },
+  BACKSLASH_ESCAPE,
+  QUOTED_VARIABLE,
+  EXPANDED_STRING,
+  LITERAL_STRING,
+);
+
+const WORD_PARTS: Rule[] = [
+  ESCAPE,
+  ...VARIABLES,
+  { ...ARITHMETIC, triggers: '$' },
+  createCodeRule('$(', ')'),
+  BACKTICK_SUBSTITUTION,
+  EXPANDED_STRING,
+  LITERAL_STRING,
+  createStringRule("$'", { closer: "'" }),
+];
+const ARRAY: Rule = {
+  pattern: '=(',
+  type: 'punctuation',
+  push: { rules: [{ pattern: ')', type: 'punctuation', pop: true }, SPACED_HASH_COMMENT, ...WORD_PARTS] },
+};
+
+const ARGUMENTS: Grammar = {
+  vocabulary: PLAIN_WORDS,
+  identifierCharacters: WORD_CHARACTERS,
+  rules: [
+    LINE_END,
+    { triggers: '<>&', pattern: /[<>]&\d?|&>|<<</y, type: 'punctuation' },
+    { triggers: ';|&)', pattern: /(?=[;|&)])/y, type: 'plain', pop: true },
+    // A heredoc: the operator, the delimiter, its closing quote, the rest of that line, and the body.
+    {
+      triggers: '<',
+      pattern: /(<<-? ?['"\\]?)(\w{1,64}\b)(['"]?)(.{0,160})(?=\r?\n)([^]*?(?:\n[ \t]*\2(?!.)|$))/y,
+      type: ['string', 'string', 'string', { language: 'bash' }, 'string'],
+    },
+    SPACED_HASH_COMMENT,
+    ...WORD_PARTS,
+    ARRAY,
+    PARENTHESES,
+    INTEGER,
+  ],
+};
+
+const ASSIGNED_VALUE: Grammar = {
+  ...ARGUMENTS,
+  rules: [{ triggers: ' \t', pattern: /[ \t]/y, type: 'plain', pop: true }, ...ARGUMENTS.rules],
+};
+const LOOP_HEADER: Grammar = {
+  ...ARGUMENTS,
+  vocabulary: { ...PLAIN_WORDS, keywords: 'in do' },
+  rules: [ARITHMETIC, ...ARGUMENTS.rules],
+};
+const CONDITION: Grammar = {
+  ...ARGUMENTS,
+  rules: [{ pattern: ']]', type: 'punctuation', pop: true }, LINE_END, ...WORD_PARTS, INTEGER],
+};
 
 export const bash: LanguageDefinition<'bash'> = {
   key: 'bash',
   name: 'Bash',
   color: '#89e051',
-  aliases: [
-    'sh',
-    'shell',
-    'shellscript',
-    'shell-script',
-    'zsh',
-    'ksh',
-    'console',
-    'shell-session',
-    'shellsession',
-  ],
+  aliases: ['sh', 'shell', 'shellscript', 'shell-script', 'zsh', 'ksh', 'console', 'shell-session', 'shellsession'],
   extensions: ['sh', 'bash', 'zsh', 'ksh', 'command', 'bats'],
   fileNames: [
     '.bashrc',
@@ -28,4 +126,55 @@ export const bash: LanguageDefinition<'bash'> = {
     'gradlew',
     'pkgbuild',
   ],
+  // The root is the position of a command's name; the name pushes the grammar of its arguments.
+  grammar: {
+    vocabulary: PLAIN_WORDS,
+    identifierCharacters: WORD_CHARACTERS,
+    rules: [
+      HASH_COMMENT,
+      {
+        triggers: 'itefduw',
+        pattern: /(?:if|then|elif|else|fi|do|done|while|until|esac|function|time)(?![\w=./-])/y,
+        type: 'keyword',
+      },
+      { triggers: 'fcs', pattern: /(?:for|case|select)(?![\w=./-])/y, type: 'keyword', push: LOOP_HEADER },
+      {
+        triggers: 'abcdelrt',
+        pattern: /(?:alias|break|continue|declare|export|local|readonly|return|typeset)(?![\w=./-])/y,
+        type: 'keyword',
+        push: ARGUMENTS,
+      },
+      { triggers: LETTERS, pattern: /\w+(?=(?:\[[^\]\n]{0,80}\])?\+?=)/y, type: 'plain', push: ASSIGNED_VALUE },
+      // A pattern of a case statement.
+      { triggers: `${LETTERS}-*`, precededBy: '\n', pattern: /[\w*|.-]+\)/y, type: 'plain' },
+      { triggers: 's', pattern: /sudo(?= +\w)/y, type: 'function' },
+      { triggers: `${LETTERS}./~`, pattern: /[\w./~+:-]+/y, type: 'function', push: ARGUMENTS },
+      // The prompt of a copied terminal session.
+      { pattern: '$ ', precededBy: '\n', type: 'punctuation' },
+      { pattern: '[[', type: 'punctuation', push: CONDITION },
+      ARITHMETIC,
+      PARENTHESES,
+      { pattern: /(?![;|&){}!])/y, type: 'plain', push: ARGUMENTS },
+    ],
+  },
+  detection: {
+    strong: [
+      /^\s*(?:if|elif|while) (?:! )?\[\[? |; (?:then|do)$|^\s*(?:fi|esac|done)$/m,
+      /^(?:\$ )?(?:sudo|git|docker|docker-compose|kubectl|helm|npm|npx|yarn|pnpm|pip3?|brew|apt|apt-get|curl|wget|ssh|ssh-keygen|scp|rsync|tar|chmod|chown|mkdir|systemctl|journalctl|ffmpeg|openssl|aws|gcloud|cargo|adb|xcrun) +[\w"'$./~+-]/m,
+      /^\s*(?:\$ )?(?:find|grep|sed|awk|ls|rm|cp|mv|ln|du|df|ps|lsof|kill|cat|tail|head|cd|set|source|python3?) +(?:--?[a-zA-Z\d]|[./~]|["']?\$)/m,
+      /\| *(?:grep|awk|sed|xargs|sort|uniq|head|tail|wc|cut|tr|tee|jq)(?: |$)/m,
+      /^\s*(?:export|alias|local|readonly|declare -\w) [\w.-]+=/m,
+      /^\s*\w+=["']?(?:\$[({\w]|`)/m,
+      /> ?\/dev\/null|2>&1/,
+    ],
+    weak: [
+      /^\s*echo /m,
+      /^\s*echo .*[^;]$/m,
+      /^\s*[A-Z_]+=\S/m,
+      /"\$[\w{@]/,
+      / --[a-z]+/,
+      /^\s*(?:cd|exit|exec|unset|source) /m,
+      /^\w+ ?\(\) ?\{/m,
+    ],
+  },
 };

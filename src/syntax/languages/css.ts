@@ -1,3 +1,4 @@
+import { createStylesheetGrammar } from '../rules/stylesheet';
 import type { LanguageDefinition } from '../types';
 
 export const css: LanguageDefinition<'css'> = {
@@ -6,4 +7,12 @@ export const css: LanguageDefinition<'css'> = {
   color: '#a371f7',
   aliases: ['postcss'],
   extensions: ['css', 'pcss'],
+  grammar: createStylesheetGrammar(),
+  detection: {
+    strong: [
+      /(?:^|[{;])\s*(?:color|background|margin|padding|border|display|font|(?:m..-)?(?:width|height)|position|overflow|content|opacity|transform|transition|animation|flex|grid|(?:text|box|align|justify|line|white|-\w*)-)[\w-]*: ?(?!string|number|boolean)[^;\n]+;/m,
+      /^@(?:media|font-face|keyframes|charset|tailwind|import (?:url|["']))/m,
+    ],
+    weak: [/^(?:[.#:*][\w-]*|html|body)[^(){};=\n]*\{$/m, /: ?[\d.]+(?:px|r?em|vh|vw)\b/],
+  },
 };

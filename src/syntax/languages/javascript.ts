@@ -1,3 +1,4 @@
+import { JAVASCRIPT_GRAMMAR, JSX_DETECTION_PATTERN } from '../rules/ecmascript';
 import type { LanguageDefinition } from '../types';
 
 export const javascript: LanguageDefinition<'javascript'> = {
@@ -6,4 +7,23 @@ export const javascript: LanguageDefinition<'javascript'> = {
   color: '#f1e05a',
   aliases: ['js', 'node', 'nodejs', 'mjs', 'cjs'],
   extensions: ['js', 'mjs', 'cjs'],
+  grammar: JAVASCRIPT_GRAMMAR,
+  detection: {
+    strong: [
+      /^(?:import|export|\}) (?:.* )?from ['"]|^export (?:default|const|function|async|class) /m,
+      /\brequire\(['"].*;$|\b(?:const|var|let) .* = require\(|\bmodule\.exports\b|['"]use strict['"]/m,
+      /\bconsole\.(?:log|error|warn)\(|\bdocument\.(?:get|query|create|add|body)|\bJSON\.stringify\(|\.prototype\.|\bnew Promise\b/,
+      /\bfunction\*? ?\w* ?\([^$()\n]*\) ?\{/,
+      /\b(?:const|let) \w+ = (?:async )?(?:\(.*\)|\w+) =>|\bconst (?:\{.*\}|\[.*\]) = |\bconst \w+ = (?:await|new) /,
+    ],
+    weak: [
+      /\b(?:const|let|var) [\w$]+ ?= /,
+      /^\s*const [a-z]\w* = [^@]/m,
+      /\) => /,
+      / [!=]== /,
+      /\b(?:window|Math|Object|Array|Promise|process|this)\.[a-z]/,
+      /\.(?:then|forEach|map|filter|push|reduce)\(/,
+      JSX_DETECTION_PATTERN,
+    ],
+  },
 };

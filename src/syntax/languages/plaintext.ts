@@ -6,4 +6,6 @@ export const plaintext: LanguageDefinition<'plaintext'> = {
   color: '#8b949e',
   aliases: ['text', 'txt', 'plain', 'plain_text'],
   extensions: ['txt', 'text'],
+  grammar: { rules: [] },
+  detection: { strong: [] },
 };
