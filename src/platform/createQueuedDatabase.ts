@@ -1,4 +1,5 @@
 import type { Database, StatementExecutor } from '../data/database';
+import { createTaskQueue } from '../data/taskQueue';
 
 async function executeTransaction<Result>(
   connection: StatementExecutor,
@@ -30,14 +31,7 @@ async function executeTransaction<Result>(
 
 /** Adds transactions to `connection`, with a FIFO queue that keeps other callers' statements out of them. */
 export function createQueuedDatabase(connection: StatementExecutor): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
-
+  const enqueueTask = createTaskQueue();
   return {
     executeStatement: (sql, parameters) => enqueueTask(() => connection.executeStatement(sql, parameters)),
     runTransaction: operation => enqueueTask(() => executeTransaction(connection, operation)),
