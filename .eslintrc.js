@@ -14,6 +14,7 @@ const ALLOWED_IMPORTS_BY_FEATURE = {
 };
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
+const NETWORK_MESSAGE = 'The app has no network code.';
 const GLOBAL_OBJECTS = ['global', 'globalThis', 'self', 'window', 'document'];
 
 // Node has all of these, so Jest would not reveal their use.
@@ -42,7 +43,11 @@ const HERMES_MESSAGE = 'Hermes does not implement it.';
 
 const importZones = [
   { target: './src', from: ['./dev', './test', './e2e', './bench', './scripts'] },
-  { target: './src/!(platform)/**', from: './src/platform/native', message: 'Only index.js imports the adapters.' },
+  {
+    target: ['./src/!(platform)/**', './src/platform/*.ts'],
+    from: './src/platform/native',
+    message: 'Only index.js imports the adapters.',
+  },
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,
     from: LAYERS.slice(0, index + 1).map(higherLayer => `./src/${higherLayer}`),
@@ -85,9 +90,17 @@ module.exports = {
       files: ['src/**/*.{ts,tsx}'],
       rules: {
         'import/no-restricted-paths': ['error', { zones: importZones }],
+        'no-restricted-imports': [
+          'error',
+          {
+            name: '@dr.pogodin/react-native-fs',
+            importNames: ['downloadFile', 'uploadFiles'],
+            message: NETWORK_MESSAGE,
+          },
+        ],
         'no-restricted-globals': [
           'error',
-          ...NETWORK_GLOBALS.map(name => ({ name, message: 'The app has no network code.' })),
+          ...NETWORK_GLOBALS.map(name => ({ name, message: NETWORK_MESSAGE })),
           ...GLOBAL_OBJECTS.map(name => ({ name, message: 'Device access goes through PlatformServices.' })),
           ...HERMES_MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
         ],
