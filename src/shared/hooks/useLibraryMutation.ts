@@ -1,0 +1,31 @@
+import { type QueryKey, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { cacheKeys } from '../cacheKeys';
+import { useWriteErrorToast } from './useWriteErrorToast';
+
+interface LibraryMutationOptions<Result, Variables> {
+  mutationFn: ((variables: Variables) => Promise<Result>) | undefined;
+  /** The queries that the write makes stale. The default is the whole library. */
+  staleKeys?: QueryKey[];
+  onSuccess?: (result: Result, variables: Variables) => void;
+  /** The default shows the error in a toast. */
+  onError?: (error: Error, variables: Variables) => void;
+}
+
+export function useLibraryMutation<Result, Variables = void>({
+  mutationFn,
+  staleKeys = [cacheKeys.library],
+  onSuccess,
+  onError,
+}: LibraryMutationOptions<Result, Variables>): UseMutationResult<Result, Error, Variables> {
+  const queryClient = useQueryClient();
+  const showWriteError = useWriteErrorToast();
+
+  return useMutation({
+    mutationFn,
+    onSuccess: (result, variables) => {
+      staleKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+      onSuccess?.(result, variables);
+    },
+    onError: onError ?? showWriteError,
+  });
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import { colors, CONTENT_PADDING, spacing } from '../theme/tokens';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BannerProps {
+  icon: IconName;
+  iconColor?: string;
+  title: string;
+  message?: string;
+  /** Text buttons or icon buttons. They move under the text when the row is too narrow. */
+  children: ReactNode;
+}
+
+/** A notice above a screen's list. */
+export function Banner({ icon, iconColor, title, message, children }: BannerProps): ReactElement {
+  const { gutter } = useWindowLayout();
+  return (
+    <Card style={[styles.banner, { marginHorizontal: gutter }]}>
+      <View accessible style={styles.content}>
+        <Icon name={icon} size={20} color={iconColor} />
+        <View style={styles.labels}>
+          <Text variant="label">{title}</Text>
+          {message !== undefined && (
+            <Text variant="caption" color={colors.secondaryForeground} numberOfLines={2}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginTop: spacing.sm,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexBasis: 180,
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingLeft: CONTENT_PADDING,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1 },
+  actions: { flexDirection: 'row' },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default dimming. */
+  pressedStyle?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: the minimum touch size, and the pressed and disabled states. */
+export function Touchable({ style, pressedStyle = styles.pressed, ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

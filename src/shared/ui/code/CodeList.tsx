@@ -1,0 +1,90 @@
+import { memo, type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCodeFont } from '../../theme/codeFont';
+import { colors } from '../../theme/tokens';
+import { VirtualList } from '../VirtualList';
+import { CODE_PADDING, CodeLine, type CodeLineContent, getLineWidth } from './CodeLine';
+import { getMaxColumnCount } from './displayLine';
+
+// iOS draws each Text as one bitmap, and leaves it blank past a size limit. These two bound its width and height.
+const MAX_UNWRAPPED_LINE_WIDTH = 4_000;
+const MAX_WRAPPED_COLUMN_COUNT = 2_000;
+const OMISSION_NOTE_COLUMN_COUNT = 28;
+const MIN_GUTTER_COLUMN_COUNT = 2;
+/** The number of lines that stay visible above `focusedLineIndex`. */
+const CONTEXT_LINE_COUNT = 3;
+
+interface CodeListProps {
+  lines: CodeLineContent[];
+  isWrapped?: boolean;
+  /** With it, the list is as tall as its lines up to this height. Without it, the list fills its parent. */
+  maxHeight?: number;
+  /** The line that is in view at first. */
+  focusedLineIndex?: number;
+  bottomInset?: number;
+}
+
+function measureLines(lines: CodeLineContent[]): { gutterColumnCount: number; columnCount: number } {
+  const gutterLength = lines.reduce((length, line) => Math.max(length, line.gutterText?.length ?? 0), 0);
+  return {
+    gutterColumnCount: gutterLength > 0 ? Math.max(gutterLength, MIN_GUTTER_COLUMN_COUNT) : 0,
+    columnCount: getMaxColumnCount(lines.map(line => line.tokens.map(token => token.text).join('')).join('\n')),
+  };
+}
+
+/** Virtualized lines of code that scroll in both directions. */
+export const CodeList = memo(function CodeListView({
+  lines,
+  isWrapped = false,
+  maxHeight,
+  focusedLineIndex = 0,
+  bottomInset = 0,
+}: CodeListProps): ReactElement {
+  const font = useCodeFont();
+  const [wrappedHeight, setWrappedHeight] = useState(0);
+  const { gutterColumnCount, columnCount } = useMemo(() => measureLines(lines), [lines]);
+
+  const maxColumnCount = isWrapped ? MAX_WRAPPED_COLUMN_COUNT : Math.floor(MAX_UNWRAPPED_LINE_WIDTH / font.columnWidth);
+  const visibleColumnCount = columnCount > maxColumnCount ? maxColumnCount + OMISSION_NOTE_COLUMN_COUNT : columnCount;
+  const width = isWrapped ? '100%' : getLineWidth(gutterColumnCount, visibleColumnCount, font);
+
+  const unwrappedHeight = lines.length * font.lineHeight + 2 * CODE_PADDING;
+  const contentHeight = isWrapped ? Math.max(wrappedHeight, unwrappedHeight) : unwrappedHeight;
+  const size = maxHeight === undefined ? styles.fill : { height: Math.min(contentHeight, maxHeight) };
+
+  return (
+    <View style={[styles.container, size]}>
+      <ScrollView
+        horizontal
+        scrollEnabled={!isWrapped}
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { width }]}
+      >
+        <VirtualList
+          data={lines}
+          initialScrollIndex={focusedLineIndex > CONTEXT_LINE_COUNT ? focusedLineIndex - CONTEXT_LINE_COUNT : undefined}
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ paddingTop: CODE_PADDING, paddingBottom: CODE_PADDING + bottomInset }}
+          onContentSizeChange={(_width, height) => setWrappedHeight(isWrapped ? height : 0)}
+          renderItem={({ item }) => (
+            <CodeLine
+              {...item}
+              font={font}
+              gutterColumnCount={gutterColumnCount}
+              maxColumnCount={maxColumnCount}
+              isWrapped={isWrapped}
+            />
+          )}
+        />
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { backgroundColor: colors.editorBackground },
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,126 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getNameKey } from '../../../domain/nameKey';
+import { foldText } from '../../../domain/searchText';
+import { formatWriteError } from '../../../i18n/formatWriteError';
+import { useMessages } from '../../../i18n/useMessages';
+import { useLibraryMutation } from '../../hooks/useLibraryMutation';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { SearchField } from '../SearchField';
+import { useCurrentOverlay } from './OverlayLayer';
+import { PickerList, type PickerOption } from './PickerList';
+import { Sheet } from './Sheet';
+import { SheetRow } from './SheetRow';
+
+export interface PickerSheetProps {
+  title: string;
+  searchPlaceholder: string;
+  options: PickerOption[];
+  /** Shown when there are no options and no query. */
+  emptyMessage?: string;
+  /** Replaces the list while the options are loading or failed to load. */
+  fallback?: ReactNode;
+  initialValues?: string[];
+  /** A multiple-choice picker stays open until Done. A single-choice picker closes on the first choice. */
+  isMultiple?: boolean;
+  /** Replaces the default substring match on the labels. */
+  filterOptions?: (query: string) => PickerOption[];
+  /** Offers to create an option from the query. Resolves the new value; a rejection is shown under the field. */
+  createOption?: (name: string) => Promise<string>;
+  /** Receives all selected values after each change. */
+  onChange: (values: string[]) => void;
+}
+
+/** A searchable, virtualized list of choices. */
+export function PickerSheet({
+  title,
+  searchPlaceholder,
+  options,
+  emptyMessage,
+  fallback,
+  initialValues = [],
+  isMultiple = false,
+  filterOptions = query => filterByLabel(options, query),
+  createOption,
+  onChange,
+}: PickerSheetProps): ReactElement {
+  const messages = useMessages();
+  const { close } = useCurrentOverlay();
+  const [query, setQuery] = useState('');
+  const [selectedValues, setSelectedValues] = useState(initialValues);
+
+  function selectValue(value: string): void {
+    const values = isMultiple ? toggleValue(selectedValues, value) : [value];
+    setSelectedValues(values);
+    onChange(values);
+    if (!isMultiple) {
+      close();
+    }
+  }
+
+  const creation = useLibraryMutation({
+    mutationFn: createOption,
+    onSuccess: value => {
+      setQuery('');
+      selectValue(value);
+    },
+  });
+
+  function changeQuery(text: string): void {
+    creation.reset();
+    setQuery(text);
+  }
+
+  const name = query.trim();
+  const canCreate = createOption !== undefined && name !== '' && !hasLabel(options, name);
+  const createFromQuery = canCreate && !creation.isPending ? () => creation.mutate(name) : undefined;
+
+  return (
+    <Sheet
+      title={title}
+      layout="list"
+      footer={isMultiple && <Button variant="primary" label={messages.common.done} onPress={close} />}
+    >
+      <View style={styles.search}>
+        <SearchField
+          placeholder={searchPlaceholder}
+          value={query}
+          error={creation.error ? formatWriteError(creation.error, messages) : undefined}
+          enterKeyHint="done"
+          onChangeText={changeQuery}
+          onSubmitEditing={createFromQuery}
+        />
+      </View>
+      {canCreate && <SheetRow icon="add" label={messages.common.createNamed(name)} onPress={createFromQuery} />}
+      {fallback ?? (
+        <PickerList
+          key={name}
+          options={filterOptions(name)}
+          selectedValues={selectedValues}
+          isMultiple={isMultiple}
+          emptyMessage={name === '' ? emptyMessage : messages.common.noMatch(name)}
+          onSelect={selectValue}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function filterByLabel(options: PickerOption[], query: string): PickerOption[] {
+  const foldedQuery = foldText(query);
+  return options.filter(option => foldText(option.label).includes(foldedQuery));
+}
+
+function hasLabel(options: PickerOption[], label: string): boolean {
+  const nameKey = getNameKey(label);
+  return options.some(option => getNameKey(option.label) === nameKey);
+}
+
+function toggleValue(values: string[], value: string): string[] {
+  return values.includes(value) ? values.filter(otherValue => otherValue !== value) : [...values, value];
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+});
