@@ -21,6 +21,7 @@ export const snippet = {
   deleteTitle: (count: number) => (count === 1 ? 'Delete this snippet?' : `Delete ${formatCount(count, 'snippet')}?`),
   deleteMessage: 'The code and its history will be removed from this device.',
   deleted: (count: number) => (count === 1 ? 'Snippet deleted' : `${formatCount(count, 'snippet')} deleted`),
+  plainText: 'Plain text',
   category: 'Category',
   collections: 'Collections',
   copyCountLabel: 'Copied',

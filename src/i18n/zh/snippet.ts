@@ -20,6 +20,7 @@ export const snippet: Messages['snippet'] = {
   deleteTitle: count => (count === 1 ? '删除这个片段？' : `删除 ${formatNumber(count)} 个片段？`),
   deleteMessage: '代码及其历史版本将从本机移除。',
   deleted: count => (count === 1 ? '片段已删除' : `已删除 ${formatNumber(count)} 个片段`),
+  plainText: '纯文本',
   category: '分类',
   collections: '合集',
   copyCountLabel: '复制次数',

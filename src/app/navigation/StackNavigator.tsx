@@ -1,0 +1,28 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { FullScreenCodeScreen } from '../../features/snippets/screens/FullScreenCodeScreen';
+import { SnippetDetailScreen } from '../../features/snippets/screens/SnippetDetailScreen';
+import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
+import type { StackParamList } from '../../shared/routes';
+import { colors } from '../../shared/theme/tokens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+const NAVIGATION_THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+export function StackNavigator(): ReactElement {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  // iOS 26 swipes back from anywhere by default, which conflicts with scrolling code sideways.
+  const screenOptions = { animation, fullScreenGestureEnabled: false, headerShown: false } as const;
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="SnippetDetail" component={SnippetDetailScreen} />
+        <Stack.Screen name="FullScreenCode" component={FullScreenCodeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

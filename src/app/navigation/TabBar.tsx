@@ -1,0 +1,46 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useMessages } from '../../i18n/useMessages';
+import type { TabParamList } from '../../shared/routes';
+import { useAccent } from '../../shared/theme/accent';
+import { colors } from '../../shared/theme/tokens';
+import { BarButton } from '../../shared/ui/BarButton';
+import { BottomBar } from '../../shared/ui/BottomBar';
+import type { IconName } from '../../shared/ui/Icon';
+
+const TAB_ICONS: Record<keyof TabParamList, IconName> = {
+  Library: 'code_blocks',
+  Collections: 'folder',
+  Search: 'search',
+  Settings: 'settings',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const messages = useMessages();
+  const accent = useAccent();
+
+  return (
+    <BottomBar role="tablist" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      {state.routes.map((route, index) => {
+        const tabName = route.name as keyof TabParamList;
+        const isSelected = index === state.index;
+        return (
+          <BarButton
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            icon={TAB_ICONS[tabName]}
+            label={messages.common.tabs[tabName]}
+            color={isSelected ? accent.color : colors.secondaryForeground}
+            isFilled={isSelected}
+            onPress={() => {
+              // A list scrolls to its top on this event when its tab is already selected.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name, route.params);
+            }}
+          />
+        );
+      })}
+    </BottomBar>
+  );
+}

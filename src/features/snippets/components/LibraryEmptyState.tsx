@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useMessages } from '../../../i18n/useMessages';
+import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
+import { useStackNavigation } from '../../../shared/routes';
+import { Button } from '../../../shared/ui/Button';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { EditorIllustration } from './EditorIllustration';
+
+/** In a shorter window the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
+export function LibraryEmptyState(): ReactElement {
+  const { library } = useMessages();
+  const navigation = useStackNavigation();
+  const { height } = useWindowLayout();
+
+  return (
+    <EmptyState
+      illustration={height >= MIN_ILLUSTRATED_HEIGHT && <EditorIllustration />}
+      title={library.emptyTitle}
+      message={library.emptyMessage}
+    >
+      <Button
+        variant="primary"
+        icon="add"
+        label={library.newSnippet}
+        onPress={() => navigation.navigate('Editor', { snippetId: null })}
+      />
+    </EmptyState>
+  );
+}

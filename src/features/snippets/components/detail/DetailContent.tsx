@@ -1,0 +1,73 @@
+import { type ReactElement, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
+import type { Snippet } from '../../../../domain/snippet';
+import { useMessages } from '../../../../i18n/useMessages';
+import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
+import type { CodeMatch } from '../../../../shared/routes';
+import { colors, spacing } from '../../../../shared/theme/tokens';
+import { ScrollContent } from '../../../../shared/ui/ScrollContent';
+import { TagLabel } from '../../../../shared/ui/TagLabel';
+import { Text } from '../../../../shared/ui/Text';
+import { Touchable } from '../../../../shared/ui/Touchable';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { CodePanel } from './CodePanel';
+import { DetailMetadata } from './DetailMetadata';
+import { FillInButton } from './FillInButton';
+
+interface DetailContentProps {
+  snippet: Snippet;
+  match?: CodeMatch;
+}
+
+export function DetailContent({ snippet, match }: DetailContentProps): ReactElement {
+  const messages = useMessages();
+  const { height } = useWindowLayout();
+  const openSearch = useOpenSearch();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A long description or many tags would leave the matched line below the viewport.
+  function revealMatch({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.y > height / 4) {
+      scrollRef.current?.scrollTo({ y: layout.y - spacing.md, animated: false });
+    }
+  }
+
+  return (
+    <ScrollContent ref={scrollRef} isFullWidth>
+      <View>
+        <Text role="heading" variant="title" selectable>
+          {snippet.title}
+        </Text>
+        {snippet.description !== '' && (
+          <Text color={colors.secondaryForeground} selectable style={styles.description}>
+            {snippet.description}
+          </Text>
+        )}
+        {snippet.tags.length > 0 && (
+          <View style={styles.tags}>
+            {snippet.tags.map(tag => (
+              <Touchable
+                key={tag}
+                aria-label={messages.snippet.searchByTag(tag)}
+                onPress={() => openSearch({ tags: [tag] })}
+              >
+                <TagLabel text={tag} isLarge />
+              </Touchable>
+            ))}
+          </View>
+        )}
+      </View>
+      <View key={match?.lineNumber} onLayout={match && revealMatch} style={styles.code}>
+        <CodePanel snippet={snippet} match={match} />
+        <FillInButton snippet={snippet} />
+      </View>
+      <DetailMetadata snippet={snippet} />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginTop: 4 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginBottom: -spacing.sm },
+  code: { gap: spacing.sm },
+});

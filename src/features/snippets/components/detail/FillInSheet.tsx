@@ -1,0 +1,77 @@
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { fillPlaceholders, type Placeholder } from '../../../../domain/placeholders';
+import type { Snippet } from '../../../../domain/snippet';
+import { useMessages } from '../../../../i18n/useMessages';
+import { corners } from '../../../../shared/theme/tokens';
+import { Button } from '../../../../shared/ui/Button';
+import { Card } from '../../../../shared/ui/Card';
+import type { CodeLineContent } from '../../../../shared/ui/code/CodeLine';
+import { CodeList } from '../../../../shared/ui/code/CodeList';
+import { tokenizeForDisplay } from '../../../../shared/ui/code/tokenizeForDisplay';
+import { useCurrentOverlay } from '../../../../shared/ui/overlay/OverlayLayer';
+import { Sheet } from '../../../../shared/ui/overlay/Sheet';
+import { TextField } from '../../../../shared/ui/TextField';
+import { VERBATIM_INPUT_PROPS } from '../../../../shared/ui/TextInput';
+import { useCopySnippet } from '../../hooks/useCopySnippet';
+import { splitRangesByLine } from './splitRangesByLine';
+
+const MAX_PREVIEW_HEIGHT = 180;
+
+type ValuesByName = ReadonlyMap<string, string>;
+
+interface FillInSheetProps {
+  snippet: Snippet;
+  placeholders: Placeholder[];
+}
+
+function buildPreviewLines({ code, language }: Snippet, valuesByName: ValuesByName): CodeLineContent[] {
+  const { text, valueRanges } = fillPlaceholders(code, valuesByName);
+  const rangesByLine = splitRangesByLine(text, valueRanges);
+  const { tokensByLine } = tokenizeForDisplay(text, language);
+  return tokensByLine.map((tokens, index) => ({ tokens, markedRanges: rangesByLine[index] }));
+}
+
+export function FillInSheet({ snippet, placeholders }: FillInSheetProps): ReactElement {
+  const messages = useMessages();
+  const { close } = useCurrentOverlay();
+  const copySnippet = useCopySnippet();
+  const [valuesByName, setValuesByName] = useState<ValuesByName>(new Map());
+  const previewValues = useDeferredValue(valuesByName);
+  const previewLines = useMemo(() => buildPreviewLines(snippet, previewValues), [previewValues, snippet]);
+
+  function copyFilledCode(): void {
+    copySnippet({ snippetId: snippet.id, text: fillPlaceholders(snippet.code, valuesByName).text });
+    close();
+  }
+
+  return (
+    <Sheet
+      title={messages.snippet.fillIn}
+      footer={<Button variant="primary" icon="content_copy" label={messages.snippet.copy} onPress={copyFilledCode} />}
+    >
+      {placeholders.map(({ name, defaultValue }) => (
+        <TextField
+          key={name}
+          {...VERBATIM_INPUT_PROPS}
+          label={name}
+          placeholder={defaultValue ?? name}
+          value={valuesByName.get(name) ?? ''}
+          onChangeText={value => setValuesByName(current => new Map(current).set(name, value))}
+        />
+      ))}
+      <Card style={styles.preview}>
+        <CodeList
+          lines={previewLines}
+          focusedLineIndex={previewLines.findIndex(line => line.markedRanges?.length)}
+          maxHeight={MAX_PREVIEW_HEIGHT}
+          isWrapped
+        />
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: corners.excerpt,
+});

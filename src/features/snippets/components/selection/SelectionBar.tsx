@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useMessages } from '../../../../i18n/useMessages';
+import { colors } from '../../../../shared/theme/tokens';
+import { BarButton } from '../../../../shared/ui/BarButton';
+import { BottomBar } from '../../../../shared/ui/BottomBar';
+import { useBulkActions } from '../../hooks/useBulkActions';
+
+interface SelectionBarProps {
+  selectedIds: ReadonlySet<string>;
+  /** Adds the button that removes the snippets from this collection. */
+  collectionId?: string;
+  onCompleted: () => void;
+}
+
+export function SelectionBar({ selectedIds, collectionId, onCompleted }: SelectionBarProps): ReactElement {
+  const { common, selection } = useMessages();
+  const actions = useBulkActions(selectedIds, onCompleted);
+  const isEmpty = selectedIds.size === 0;
+
+  return (
+    <BottomBar role="toolbar">
+      <BarButton
+        icon="create_new_folder"
+        label={selection.collection}
+        aria-label={selection.addToCollection}
+        disabled={isEmpty}
+        onPress={actions.chooseCollection}
+      />
+      {collectionId !== undefined && (
+        <BarButton
+          icon="folder_off"
+          label={selection.remove}
+          aria-label={selection.removeFromCollection}
+          disabled={isEmpty}
+          onPress={() => actions.removeFromCollection(collectionId)}
+        />
+      )}
+      <BarButton
+        icon="sell"
+        label={selection.tag}
+        aria-label={selection.addTag}
+        disabled={isEmpty}
+        onPress={actions.chooseTag}
+      />
+      <BarButton icon="star" label={selection.favorite} disabled={isEmpty} onPress={actions.toggleFavorites} />
+      <BarButton
+        icon="delete"
+        label={common.delete}
+        color={colors.destructive}
+        disabled={isEmpty}
+        onPress={actions.confirmDeletion}
+      />
+    </BottomBar>
+  );
+}
