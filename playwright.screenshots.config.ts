@@ -1,0 +1,3 @@
+import baseConfig from './playwright.config';
+
+export default { ...baseConfig, testMatch: 'screenshots.ts' };
