@@ -1,5 +1,6 @@
 import { common } from './common';
 import { dates } from './dates';
+import { importProblems } from './importProblems';
 import { library } from './library';
 import { selection } from './selection';
 import { snippet } from './snippet';
@@ -11,6 +12,7 @@ export const en = {
   locale: 'en',
   common,
   dates,
+  importProblems,
   library,
   selection,
   snippet,

@@ -1,6 +1,7 @@
 import type { Messages } from '../messages';
 import { common } from './common';
 import { dates } from './dates';
+import { importProblems } from './importProblems';
 import { library } from './library';
 import { selection } from './selection';
 import { snippet } from './snippet';
@@ -11,6 +12,7 @@ export const zh: Messages = {
   locale: 'zh',
   common,
   dates,
+  importProblems,
   library,
   selection,
   snippet,

@@ -1,0 +1,36 @@
+import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
+
+const MAX_TIMESTAMP = 8.64e15;
+const DATE_PREFIX = /^\d{4}-\d\d-\d\d/;
+const SPACE_BEFORE_OFFSET = / (?=[+-]\d\d:?\d\d$)/;
+
+/** Accepts a number too, since an unquoted title such as 404 is one. */
+export const textSchema = z.union([z.string(), z.number().transform(String)]);
+
+export const countSchema = z
+  .union([z.number(), z.string().regex(/^\d+$/).transform(Number)])
+  .pipe(z.int().nonnegative());
+
+export const flagSchema = z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()]);
+
+const dateTextSchema = z
+  .string()
+  .regex(DATE_PREFIX)
+  .transform(text => parseISO(text.replace(SPACE_BEFORE_OFFSET, '')).getTime());
+
+/** Milliseconds since the epoch, from a number, ISO 8601 text, or text such as `2020-05-24 21:01:04 -0300`. */
+export const timestampSchema = z
+  .union([z.number().transform(Math.round), countSchema, dateTextSchema])
+  .refine(timestamp => Math.abs(timestamp) <= MAX_TIMESTAMP);
+
+/** Gives an empty string for a missing or null value. */
+export const optionalTextSchema = textSchema.nullish().transform(text => text ?? '');
+
+/** Gives an empty array for a missing or null value. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(itemSchema)
+    .nullish()
+    .transform(items => items ?? []);
+}
