@@ -5,6 +5,7 @@ import { library } from './library';
 import { selection } from './selection';
 import { snippet } from './snippet';
 import { startup } from './startup';
+import { taxonomy } from './taxonomy';
 import { validation } from './validation';
 
 export const en = {
@@ -17,5 +18,6 @@ export const en = {
   selection,
   snippet,
   startup,
+  taxonomy,
   validation,
 };

@@ -6,6 +6,7 @@ import { library } from './library';
 import { selection } from './selection';
 import { snippet } from './snippet';
 import { startup } from './startup';
+import { taxonomy } from './taxonomy';
 import { validation } from './validation';
 
 export const zh: Messages = {
@@ -17,5 +18,6 @@ export const zh: Messages = {
   selection,
   snippet,
   startup,
+  taxonomy,
   validation,
 };
