@@ -1,8 +1,15 @@
-import { type QueryKey, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  type MutationKey,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { cacheKeys } from '../cacheKeys';
 import { useWriteErrorToast } from './useWriteErrorToast';
 
 interface LibraryMutationOptions<Result, Variables> {
+  mutationKey?: MutationKey;
   mutationFn: ((variables: Variables) => Promise<Result>) | undefined;
   /** The queries that the write makes stale. The default is the whole library. */
   staleKeys?: QueryKey[];
@@ -12,6 +19,7 @@ interface LibraryMutationOptions<Result, Variables> {
 }
 
 export function useLibraryMutation<Result, Variables = void>({
+  mutationKey,
   mutationFn,
   staleKeys = [cacheKeys.library],
   onSuccess,
@@ -21,6 +29,7 @@ export function useLibraryMutation<Result, Variables = void>({
   const showWriteError = useWriteErrorToast();
 
   return useMutation({
+    mutationKey,
     mutationFn,
     onSuccess: (result, variables) => {
       staleKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));

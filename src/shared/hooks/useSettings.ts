@@ -1,4 +1,10 @@
-import { type FetchQueryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type FetchQueryOptions,
+  type UseMutateFunction,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { Repository } from '../../data/repository';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
 import { cacheKeys } from '../cacheKeys';
@@ -17,7 +23,7 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
 }
 
 /** Applies a change at once, and reverts it when the write fails. */
-export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+export function useUpdateSettings(): UseMutateFunction<void, Error, Partial<Settings>> {
   const { repository } = useServices();
   const queryClient = useQueryClient();
   const showWriteError = useWriteErrorToast();
