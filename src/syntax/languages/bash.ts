@@ -9,7 +9,7 @@ import {
   PLAIN_WORDS,
   SPACED_HASH_COMMENT,
 } from '../rules/common';
-import { BACKSLASH_ESCAPE, createStringRule } from '../rules/strings';
+import { BACKSLASH_ESCAPE, createHeredocRule, createStringRule } from '../rules/strings';
 import type { Grammar, LanguageDefinition, Rule } from '../types';
 
 // Options, paths and globs are single words.
@@ -18,7 +18,8 @@ const WORD_CHARACTERS = '-+./:,@%~^*?#';
 const ESCAPE: Rule = { ...BACKSLASH_ESCAPE, type: 'plain' };
 const INTEGER: Rule = { triggers: DIGITS, pattern: /\d+(?![^\s;)\]])/y, type: 'number' };
 const VARIABLES: Rule[] = [
-  { triggers: '$', pattern: /\$(?:[A-Za-z_]\w*|[\d#?@*!$-])/y, type: 'type' },
+  // $< and $^ occur in the recipes of a Makefile.
+  { triggers: '$', pattern: /\$(?:[A-Za-z_]\w*|[\d#?@*!$<^-])/y, type: 'type' },
   { ...createNestedRule('{', '}', 'type', [LINE_END]), pattern: '${' },
 ];
 const ARITHMETIC: Rule = {
@@ -80,12 +81,7 @@ const ARGUMENTS: Grammar = {
     LINE_END,
     { triggers: '<>&', pattern: /[<>]&\d?|&>|<<</y, type: 'punctuation' },
     { triggers: ';|&)', pattern: /(?=[;|&)])/y, type: 'plain', pop: true },
-    // A heredoc: the operator, the delimiter, its closing quote, the rest of that line, and the body.
-    {
-      triggers: '<',
-      pattern: /(<<-? ?['"\\]?)(\w{1,64}\b)(['"]?)(.{0,160})(?=\r?\n)([^]*?(?:\n[ \t]*\2(?!.)|$))/y,
-      type: ['string', 'string', 'string', { language: 'bash' }, 'string'],
-    },
+    createHeredocRule(/(<<-? ?['"\\]?)(\w{1,64}\b)/, 'bash'),
     SPACED_HASH_COMMENT,
     ...WORD_PARTS,
     ARRAY,

@@ -27,11 +27,12 @@ export const cpp: LanguageDefinition<'cpp'> = {
   detection: {
     base: c.detection,
     strong: [
+      /^namespace(?: [a-z_]\w*)?\s\{/m,
       /^# *include *(?:<[\w/]+>|.*\.(?:hpp|hh|hxx))/m,
       /(?<!use )\bstd::\w+(?:[ <(;&]|$)|\busing namespace \w|\b(?:cout|cerr) *<</m,
       /\btemplate ?<|^\s*(?:public|private|protected):$|\bclass \w+ ?: ?public\b/m,
       /\bnullptr\b|\b(?:static|dynamic|reinterpret)_cast<|\bconst \w+ ?& ?\w|^\w[\w*&]* \w+::~?\w+\(/m,
     ],
-    weak: [/^namespace(?: [a-z_]\w*)?\s\{/m, /\b(?:virtual|auto|constexpr) \w/],
+    weak: [/\b(?:virtual|auto|constexpr) \w/],
   },
 };

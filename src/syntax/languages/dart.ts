@@ -32,7 +32,7 @@ export const dart: LanguageDefinition<'dart'> = {
   },
   detection: {
     strong: [
-      /^(?:import|export|part) ['"](?:dart:|package:|.*\.dart['"])/m,
+      /^(?:import|export|part|part of) ['"](?:dart:|package:|.*\.dart['"])/m,
       /@override\b|\bWidget build\(|\bextends State(?:less|ful)Widget\b|\brequired this\./,
       /\) async\*? \{|^\s*(?:late )?final \w+ = .*[;(]$/m,
     ],

@@ -7,7 +7,7 @@ export const erlang: LanguageDefinition<'erlang'> = {
   key: 'erlang',
   name: 'Erlang',
   color: '#d962b9',
-  aliases: ['erl'],
+  aliases: ['erl', 'escript'],
   extensions: ['erl', 'hrl', 'escript'],
   fileNames: ['rebar.config'],
   grammar: {

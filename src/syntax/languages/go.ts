@@ -1,3 +1,4 @@
+import { UPPERCASE_LETTERS } from '../characters';
 import { BLOCK_COMMENT, NUMBER, SLASH_COMMENT } from '../rules/common';
 import { CHARACTER_LITERAL, createStringRule, DOUBLE_QUOTED_STRING } from '../rules/strings';
 import type { LanguageDefinition } from '../types';
@@ -23,6 +24,8 @@ export const go: LanguageDefinition<'go'> = {
       createStringRule('`', { isRaw: true, isMultiline: true }),
       CHARACTER_LITERAL,
       NUMBER,
+      // An exported field, in a struct's declaration or literal, is not a type.
+      { triggers: UPPERCASE_LETTERS, precededBy: '\n{,', pattern: /\w+(?=:| +[\w*[])/y, type: 'plain' },
       { triggers: 'f', pattern: /(func +)(\w+)/y, type: ['keyword', 'function'] },
     ],
   },

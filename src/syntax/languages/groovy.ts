@@ -1,3 +1,4 @@
+import { LOWERCASE_LETTERS } from '../characters';
 import { ANNOTATION, BLOCK_COMMENT, BRACES, NUMBER, SHEBANG, SLASH_COMMENT } from '../rules/common';
 import { createStringRule, DOLLAR_INTERPOLATIONS, REGEX_LITERAL, SINGLE_QUOTED_STRING } from '../rules/strings';
 import type { LanguageDefinition } from '../types';
@@ -28,6 +29,8 @@ export const groovy: LanguageDefinition<'groovy'> = {
       NUMBER,
       ANNOTATION,
       BRACES,
+      // A call whose only argument is a closure.
+      { triggers: LOWERCASE_LETTERS, pattern: /(?!(?:do|else|finally|static|try) )\w+(?= \{)/y, type: 'function' },
     ],
   },
   detection: {

@@ -1,5 +1,5 @@
 import { LINE_END } from '../rules/common';
-import { BACKSLASH_ESCAPE, DOUBLE_QUOTED_STRING } from '../rules/strings';
+import { DOUBLE_QUOTED_STRING } from '../rules/strings';
 import type { Grammar, LanguageDefinition } from '../types';
 
 const VALUE: Grammar = {
@@ -8,7 +8,8 @@ const VALUE: Grammar = {
     LINE_END,
     { triggers: '#;', pattern: /(?<=\s)(?:#\s|;).*/y, type: 'comment' },
     DOUBLE_QUOTED_STRING,
-    BACKSLASH_ESCAPE,
+    // A continuation line is indented, unlike the line after a Windows path.
+    { triggers: '\\', pattern: /\\\r?\n[ \t]/y, type: 'string' },
   ],
 };
 
@@ -30,7 +31,7 @@ export const ini: LanguageDefinition<'ini'> = {
   },
   detection: {
     // A section with a value that TOML would quote.
-    strong: [/^\[[^\n,=]+\]\n(?:[#;].*\n|.*=.*\n){0,20}\s*[\w.-]+[ \t]*= ?(?!true|false)[A-Za-z/]/m],
+    strong: [/^\[[^\n,=]+\]\n(?:[^[\n].*\n){0,20}\s*[\w.-]+[ \t]*= ?(?!true|false)[A-Za-z/]/m],
     weak: [
       /^\[[\w .:"*-]+\]$/m,
       /^[\w.-]+ ?=.*[^;,({\n]\n[\w.-]+ ?=/m,

@@ -28,11 +28,12 @@ export const java: LanguageDefinition<'java'> = {
   },
   detection: {
     strong: [
-      /^package [a-z][\w.]*;|^import (?:static )?[a-z]+\.[\w.*]+;/m,
+      /^package [a-z]\w*\.[\w.]+;|^import (?:static )?[a-z]+\.[\w.*]+;/m,
       /\bSystem\.(?:out|err)\.print|@Override\b|\) throws [A-Z]|\bCollectors\./,
       /\b(?:public|private|protected) (?:static |final )*(?:void|boolean|int|String|[A-Z]\w*<.*>) [a-z]\w*(?:\(|;| =)/,
     ],
     weak: [
+      /^package [a-z]\w*;/m,
       /\bpublic (?:final |abstract )?(?:class|interface|enum|record) .*\{/,
       /\b[A-Z]\w*(?:<.*>)? \w+ = .*;$/m,
       /\bnew \w+<>\(|\.stream\(\)/,

@@ -1,4 +1,4 @@
-import { JAVASCRIPT_GRAMMAR, JSX_DETECTION_PATTERN } from '../rules/ecmascript';
+import { JAVASCRIPT_GRAMMAR, JSX_DETECTION_PATTERN, JSX_ELEMENT } from '../rules/ecmascript';
 import type { LanguageDefinition } from '../types';
 
 export const javascript: LanguageDefinition<'javascript'> = {
@@ -7,7 +7,8 @@ export const javascript: LanguageDefinition<'javascript'> = {
   color: '#f1e05a',
   aliases: ['js', 'node', 'nodejs', 'mjs', 'cjs'],
   extensions: ['js', 'mjs', 'cjs'],
-  grammar: JAVASCRIPT_GRAMMAR,
+  // Components are often saved as JavaScript, where an element cannot be mistaken for other syntax.
+  grammar: { ...JAVASCRIPT_GRAMMAR, rules: [JSX_ELEMENT, ...JAVASCRIPT_GRAMMAR.rules] },
   detection: {
     strong: [
       /^(?:import|export|\}) (?:.* )?from ['"]|^export (?:default|const|function|async|class) /m,

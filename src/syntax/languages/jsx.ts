@@ -1,4 +1,4 @@
-import { JAVASCRIPT_GRAMMAR, JSX_DETECTION_PATTERN, JSX_ELEMENT } from '../rules/ecmascript';
+import { JSX_DETECTION_PATTERN } from '../rules/ecmascript';
 import type { LanguageDefinition } from '../types';
 import { javascript } from './javascript';
 
@@ -8,6 +8,6 @@ export const jsx: LanguageDefinition<'jsx'> = {
   color: '#61dafb',
   aliases: ['javascriptreact', 'react'],
   extensions: ['jsx'],
-  grammar: { ...JAVASCRIPT_GRAMMAR, rules: [JSX_ELEMENT, ...JAVASCRIPT_GRAMMAR.rules] },
+  grammar: javascript.grammar,
   detection: { base: javascript.detection, strong: [JSX_DETECTION_PATTERN] },
 };

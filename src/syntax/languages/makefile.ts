@@ -47,8 +47,9 @@ export const makefile: LanguageDefinition<'makefile'> = {
     strong: [
       /^\.(?:PHONY|DEFAULT_GOAL|SUFFIXES) ?:/m,
       /^(?!else|try|finally|except|default|public|private)[\w./%$()-]+ ?:(?: [^\n{;]*)?\n\t\S/m,
-      /\$\((?:shell|wildcard|patsubst|MAKE|CC|CXX|CFLAGS)\b|^ifn?eq |^[A-Z_]+\s*[?:+]= /m,
+      /\$\((?:shell|wildcard|patsubst|MAKE|CC|CXX|CFLAGS)\b/,
+      /^ifn?(?:eq|def) |^[A-Z_]+\s*[?:+]=(?!["(])/m,
     ],
-    weak: [/\$\([A-Z_]+\)/, /\$[@<^]/, /^(?:all|clean|install):/m, /^[A-Z_]+ += /m],
+    weak: [/^[\w-]+ +:= /m, /^\t@/m, /\$\([A-Z_]+\)/, /\$[@<^]/, /^(?:all|clean|install):/m, /^[A-Z_]+ += /m],
   },
 };

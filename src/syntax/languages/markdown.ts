@@ -47,6 +47,8 @@ export const markdown: LanguageDefinition<'markdown'> = {
   detection: {
     // Fenced code scores for its own language, so an opening and a closing fence count separately.
     strong: [
+      /^---\n(?:.*\n){1,12}---\n(?![\w-]+:|- )/,
+      /^---\n(?:title|layout): /,
       /^```\w/m,
       /^```$/m,
       /(?:^|[ ![])\[[^[\]\n]+\]\((?:https?:|[#./]|[\w/-]+\.\w+\))/m,

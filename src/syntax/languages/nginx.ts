@@ -7,7 +7,7 @@ const VARIABLE: Rule = { triggers: '$', pattern: /\$(?:\w+|\{\w+\})/y, type: 'ty
 
 const ARGUMENTS: Grammar = {
   vocabulary: { ...PLAIN_WORDS, keywords: 'off on' },
-  identifierCharacters: '-+./:@*\\',
+  identifierCharacters: '-+./:@#*\\',
   rules: [
     { triggers: ';{}', pattern: /[;{}]/y, type: 'punctuation', pop: true },
     SPACED_HASH_COMMENT,

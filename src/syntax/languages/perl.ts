@@ -1,6 +1,6 @@
 import { LETTERS } from '../characters';
 import { createNestedRule, HASH_COMMENT, NUMBER } from '../rules/common';
-import { BACKSLASH_ESCAPE, createStringRule, REGEX_LITERAL } from '../rules/strings';
+import { BACKSLASH_ESCAPE, createHeredocRule, createStringRule, REGEX_LITERAL } from '../rules/strings';
 import type { LanguageDefinition, Rule } from '../types';
 
 const VARIABLE: Rule = { triggers: '$@', pattern: /[$@]\w+(?:::\w+)*/y, type: 'plain' };
@@ -16,6 +16,7 @@ export const perl: LanguageDefinition<'perl'> = {
       keywords: `and cmp continue die do else elsif eq eval exit for foreach ge goto gt if last le local lt my ne
         next no not or our package redo require return state sub undef unless until use wantarray while xor BEGIN
         END`,
+      contextualKeywords: 'default given when',
     },
     rules: [
       HASH_COMMENT,
@@ -24,12 +25,7 @@ export const perl: LanguageDefinition<'perl'> = {
       VARIABLE,
       // Hashes, last indexes and punctuation variables: %name, $#list, $".
       { triggers: '%$', pattern: /%[a-z_]\w*|\$#\w*|\$["'`/@!&]/iy, type: 'plain' },
-      // A heredoc: the operator, the delimiter, its closing quote, the rest of that line, and the body.
-      {
-        triggers: '<',
-        pattern: /(<<~?['"]?)([A-Za-z_]\w{0,63}\b)(['"]?)(.{0,160})(?=\r?\n)([^]*?(?:\n[ \t]*\2(?!.)|$))/y,
-        type: ['string', 'string', 'string', { language: 'perl' }, 'string'],
-      },
+      createHeredocRule(/(<<~?['"]?)([A-Za-z_]\w{0,63}\b)/, 'perl'),
       createStringRule('"', { isMultiline: true, rules: [VARIABLE] }),
       createStringRule("'", { isMultiline: true }),
       createStringRule('`'),

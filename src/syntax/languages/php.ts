@@ -53,7 +53,7 @@ export const php: LanguageDefinition<'php'> = {
   detection: {
     base: html.detection,
     strong: [
-      /<\?(?:php|=)/,
+      /<\?(?:php|=|\s)/,
       /\bfunction ?\w* ?\((?:\??\w+ )?&?\$\w|\b(?:public|private|protected) (?:static )?(?:function |\$)/,
       /\$this->|\bforeach ?\(.* as \$|\$_(?:GET|POST|SERVER|SESSION)\b|^(?:namespace|use) \w+\\\w/m,
     ],

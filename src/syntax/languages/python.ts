@@ -53,7 +53,7 @@ export const python: LanguageDefinition<'python'> = {
   detection: {
     strong: [
       /^\s*(?:async )?def \w+\(.*\)(?: -> .*)?:(?:$| return| pass)|^class \w+(?:\(.*\))?:$/m,
-      /^from [\w.]+ import |^import [a-z][\w.]* as \w+$|^import (?:os|sys|re|json|time|math|random|argparse|logging|requests)\b(?! from)/m,
+      /^from [\w.]+ import |^import [a-z][\w.]* as \w+$|^import (?:os|sys|re|json|time|math|random|argparse|logging|requests)(?:,|$)/m,
       /^\s*(?:elif .*|except.*|try|with .* as \w+|for [\w, ()]+ in .*):$/m,
       /\b__(?:name|init|main|file|all)__\b/,
       /[[({].* for [\w, ]+ in .*[\])}]/,

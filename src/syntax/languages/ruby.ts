@@ -1,5 +1,11 @@
 import { BRACES, createNestedRule, HASH_COMMENT, NUMBER, SYMBOL, SYMBOL_KEY } from '../rules/common';
-import { BACKSLASH_ESCAPE, createStringRule, HASH_BRACE_INTERPOLATION, REGEX_LITERAL } from '../rules/strings';
+import {
+  BACKSLASH_ESCAPE,
+  createHeredocRule,
+  createStringRule,
+  HASH_BRACE_INTERPOLATION,
+  REGEX_LITERAL,
+} from '../rules/strings';
 import type { LanguageDefinition } from '../types';
 
 const LITERAL_RULES = [BACKSLASH_ESCAPE, HASH_BRACE_INTERPOLATION];
@@ -22,12 +28,7 @@ export const ruby: LanguageDefinition<'ruby'> = {
     rules: [
       HASH_COMMENT,
       { triggers: '=', pattern: /(?<![^\n])=begin[^]*?(?:\n=end|$)/y, type: 'comment' },
-      // A heredoc: the operator, the delimiter, its closing quote, the rest of that line, and the body.
-      {
-        triggers: '<',
-        pattern: /(<<[-~]?['"]?)([A-Z_]\w{0,63}\b)(['"]?)(.{0,160})(?=\r?\n)([^]*?(?:\n[ \t]*\2(?!.)|$))/y,
-        type: ['string', 'string', 'string', { language: 'ruby' }, 'string'],
-      },
+      createHeredocRule(/(<<[-~]?['"]?)([A-Z_]\w{0,63}\b)/, 'ruby'),
       createStringRule('"', { isMultiline: true, rules: [HASH_BRACE_INTERPOLATION] }),
       createStringRule('`', { rules: [HASH_BRACE_INTERPOLATION] }),
       createStringRule("'", { isMultiline: true }),
@@ -54,6 +55,8 @@ export const ruby: LanguageDefinition<'ruby'> = {
       /^\s*def (?:self\.)?\w+[?!]?(?:\([^\n]*\))?$/m,
     ],
     weak: [
+      /^module [A-Z]\w*\n\s+(?:module|class|def|#)/m,
+      /^# frozen_string_literal/m,
       /^\s*end$/m,
       /^\s*puts /m,
       /^\s*(?:module|class) [A-Z][\w:]*$/m,

@@ -34,7 +34,7 @@ export const rust: LanguageDefinition<'rust'> = {
   },
   detection: {
     strong: [
-      /^\s*(?:pub )?use \w+::|^extern crate |^(?:pub )?mod \w+(?:;| \{)/m,
+      /^\s*(?:pub )?use [a-z]\w*::|^extern crate |^(?:pub )?mod \w+(?:;| \{)/m,
       /^\s*#!?\[[a-z_:]+[(\] ]/m,
       /\blet mut \w|&mut \w|&self\b|&(?:'\w+ )?str\b|\.unwrap\(\)/,
       /\b(?:println|format|vec|panic|assert_eq|macro_rules)!|^impl[ <]/m,

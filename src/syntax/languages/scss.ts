@@ -24,7 +24,7 @@ export const scss: LanguageDefinition<'scss'> = {
     strong: [
       /^\s*\$[\w-]+: +\S|^\s*[a-z-]+: .*\$[a-z][\w-]*.*;$/m,
       /^\s*@(?:mixin|include|extend|use|forward|each|function) /m,
-      /^\s+&[:._ -].*\{$/m,
+      /^\s+&[:._ -].*\{$|^\s+[a-z-]+: .*;\n\s+[.#][\w-]+ ?\{$/m,
     ],
   },
 };

@@ -50,7 +50,7 @@ export const sql: LanguageDefinition<'sql'> = {
     strong: [
       /^\s*SELECT\s+\S/m,
       /^\s*select\s+(?:distinct )?(?:\*|[\w.]+(?:,|\(|\s+from \w+(?:;|$|\s+where)))/im,
-      /^\s*(?:create|alter|drop) (?:or replace |unique |temporary )?(?:table|view|index|database|function|procedure|trigger|schema|type|extension|user|sequence) /im,
+      /^\s*(?:create|alter|drop) (?:or replace |unique |temporary )?(?:table|view|index|database|function|procedure|trigger|schema|type|extension|user|sequence|package) /im,
       /^\s*(?:insert into \S+\s*(?:\(|values|select)|delete from \S+(?:;|\s+where)|update \S+\s+set |with (?:recursive )?\w+ as \(|grant \w+.* on )/im,
     ],
     weak: [

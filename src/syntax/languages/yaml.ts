@@ -37,7 +37,11 @@ export const yaml: LanguageDefinition<'yaml'> = {
       FLOW_START,
       { triggers: '-:?.', pattern: /(?:---|\.\.\.|[-:?])(?!\S)/y, type: 'punctuation' },
       // A block scalar holds the following lines that are indented as far as its first one.
-      { triggers: '|>', pattern: /[|>][-+\d]{0,2}(?: *\r?\n)+( +)(?:\S.*)?(?:\r?\n(?:\1.*| *$))*/my, type: 'string' },
+      {
+        triggers: '|>',
+        pattern: /([|>][-+\d]{0,2})((?: *\r?\n)+( +)(?:\S.*)?(?:\r?\n(?:\3.*| *$))*)/my,
+        type: ['punctuation', 'string'],
+      },
       { precededBy: '\n-', pattern: /(?:[^\s:]|:(?=\S)| (?!#)){1,120}(?=:(?!\S))/y, type: 'key' },
       { triggers: 'tfnyoTFNYO~', pattern: /(?:true|false|null|yes|no|on|off|~)(?= +#| *$)/imy, type: 'keyword' },
       {

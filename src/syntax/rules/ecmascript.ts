@@ -34,6 +34,8 @@ export const JAVASCRIPT_GRAMMAR: Grammar = {
     NUMBER,
     ANNOTATION,
     BRACES,
+    // A property with the name of a keyword.
+    { triggers: 'cd', pattern: /(?<=[{,]\s*)(?:class|default|delete)(?=:)/y, type: 'plain' },
   ],
 };
 

@@ -12,7 +12,7 @@ interface StringOptions {
   rules?: Rule[];
 }
 
-export const BACKSLASH_ESCAPE: Rule = { triggers: '\\', pattern: /\\(?:\r?\n|[ -~])/y, type: 'string' };
+export const BACKSLASH_ESCAPE: Rule = { triggers: '\\', pattern: /\\(?:\r?\n|[ -~])?/y, type: 'string' };
 
 export function createStringRule(opener: string, options: StringOptions = {}): Rule {
   const { closer = opener, isRaw, isMultiline, rules = [] } = options;
@@ -44,6 +44,18 @@ export const HASH_BRACE_INTERPOLATION = createCodeRule('#{', '}');
 export const REGEX_LITERAL: Rule = {
   triggers: '/',
   pattern:
-    /(?<=(?:^|[=(,:;!&|?{[~]|=>|\b(?:return|case|when|if|unless|split|and|or|not))[ \t]*)\/(?:[^\\/[\n]|\\.|\[(?:[^\\\]\n]|\\.)*\]?)+\/?[a-z]*/my,
+    /(?<=^[ \t]*(?!\/ )|(?:[=(,:;!&|?{[~]|=>|\b(?:return|case|when|if|unless|split|and|or|not)) *)\/(?:[^\\/[\n]|\\.|\[(?:[^\\\]\n]|\\.)*\]?)+\/?[a-z]*/my,
   type: 'string',
 };
+
+// Groups 3 to 5: the delimiter's closing quote, the rest of that line, and the body through the delimiter.
+const HEREDOC_REST = '([\'"]?)(.{0,160})(?=\\r?\\n)([^]*?(?:\\n[ \\t]*\\2(?!.)|$))';
+
+/** `opener` has two groups: the operator with an opening quote, and the delimiter. The rest of its line is code. */
+export function createHeredocRule(opener: RegExp, language: string): Rule {
+  return {
+    triggers: '<',
+    pattern: new RegExp(opener.source + HEREDOC_REST, 'y'),
+    type: ['string', 'string', 'string', { language }, 'string'],
+  };
+}

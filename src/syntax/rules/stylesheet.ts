@@ -27,7 +27,12 @@ export function createStylesheetGrammar(dialectRules: Rule[] = [], atRuleKeyword
     identifierCharacters: '-',
     rules: [
       // In `a:hover {` no space follows the colon, and no ";" or "}" ends the line.
-      { triggers: `${LETTERS}-$`, pattern: /\$?[\w-]+(?= ?:(?:\s|[^;{}\n]{1,120}[;}]))/y, type: 'key', push: value },
+      {
+        triggers: `${LETTERS}-$`,
+        pattern: /\$?[\w-]{1,80}(?= ?:(?:\s|[^;{}\n]{1,120}[;}]))/y,
+        type: 'key',
+        push: value,
+      },
       ...sharedRules,
       { triggers: '@', pattern: /@[\w-]+/y, type: 'keyword', push: atRulePrelude },
       { triggers: '.#:%', pattern: /(?:[.#%]|::?)[\w-]+/y, type: 'function' },
