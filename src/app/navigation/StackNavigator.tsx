@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { LicensesScreen } from '../../features/settings/screens/LicensesScreen';
 import { FullScreenCodeScreen } from '../../features/snippets/screens/FullScreenCodeScreen';
 import { SnippetDetailScreen } from '../../features/snippets/screens/SnippetDetailScreen';
 import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
@@ -22,6 +23,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SnippetDetail" component={SnippetDetailScreen} />
         <Stack.Screen name="FullScreenCode" component={FullScreenCodeScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SettingsScreen } from '../../features/settings/screens/SettingsScreen';
 import { LibraryScreen } from '../../features/snippets/screens/LibraryScreen';
 import type { TabParamList } from '../../shared/routes';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import { dates } from './dates';
 import { importProblems } from './importProblems';
 import { library } from './library';
 import { selection } from './selection';
+import { settings } from './settings';
 import { snippet } from './snippet';
 import { startup } from './startup';
 import { taxonomy } from './taxonomy';
@@ -16,6 +17,7 @@ export const en = {
   importProblems,
   library,
   selection,
+  settings,
   snippet,
   startup,
   taxonomy,
