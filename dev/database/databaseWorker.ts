@@ -67,7 +67,7 @@ async function serveDatabase(): Promise<void> {
     } catch (error) {
       sendResponse({ errorMessage: String(error) });
     }
-    if (sqlite.wasm.exports.sqlite3_get_autocommit(connection.pointer)) {
+    if (sqlite.capi.sqlite3_txn_state(connection, 'main') === sqlite.capi.SQLITE_TXN_NONE) {
       // The phone deletes its journal after each transaction, so deleted text must not stay in this log either.
       connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
     }

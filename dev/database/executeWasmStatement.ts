@@ -1,8 +1,17 @@
 import type { Database as Connection, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '../../src/data/database';
+import { replaceLoneSurrogates } from '../../src/domain/codePoints';
 
 // The library's own decoder drops a leading U+FEFF, which the phone keeps.
 const textDecoder = new TextDecoder('utf-8', { ignoreBOM: true });
+
+/** Converts a parameter as the phone does: a whole number to INTEGER, and text to valid UTF-8. */
+function toBoundValue(value: SqlValue): SqlValue | bigint {
+  if (typeof value === 'string') {
+    return replaceLoneSurrogates(value);
+  }
+  return value !== null && Number.isSafeInteger(value) ? BigInt(value) : value;
+}
 
 /** Reads a column as the phone does: every number as a double, and text only up to its first NUL. */
 function readColumn({ capi, wasm }: Sqlite3Static, statement: PreparedStatement, index: number): SqlValue {
@@ -38,8 +47,7 @@ export function executeWasmStatement<Row>(
       if (value === undefined) {
         throw new TypeError(`parameters[${index}] is undefined: ${sql}`);
       }
-      // The phone binds every whole number as INTEGER.
-      statement.bind(index + 1, typeof value === 'number' && Number.isSafeInteger(value) ? BigInt(value) : value);
+      statement.bind(index + 1, toBoundValue(value));
     });
 
     const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];

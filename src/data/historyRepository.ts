@@ -4,7 +4,8 @@ import type { HistoryRepository } from './repository';
 import type { RepositoryContext } from './repositoryContext';
 import { readStoredSnippet } from './snippets/readStoredSnippets';
 import { replaceSnippets } from './snippets/writeStoredSnippets';
-import { executeForSnippet, SNIPPET_ROW_ID } from './statements';
+import { executeForSnippet } from './statements';
+import { vacuumAfterDeletion } from './vacuum';
 
 async function readRowId(transaction: StatementExecutor, snippetId: string): Promise<number> {
   const sql = 'SELECT row_id AS rowId FROM snippet WHERE id = ?1';
@@ -27,8 +28,8 @@ export function createHistoryRepository({ database, titleOrder }: RepositoryCont
       database.runTransaction(async transaction => {
         const snippet = await readStoredSnippet(transaction, snippetId);
         const [version] = await transaction.executeStatement<{ code: string }>(
-          `SELECT code FROM snippet_version WHERE snippet_row_id = ${SNIPPET_ROW_ID} AND id = ?`,
-          [snippetId, versionId],
+          'SELECT code FROM snippet_version WHERE snippet_row_id = ? AND id = ?',
+          [await readRowId(transaction, snippetId), versionId],
         );
         if (!version) {
           throw new RangeError(`Snippet ${snippetId} has no version with id ${versionId}`);
@@ -38,10 +39,12 @@ export function createHistoryRepository({ database, titleOrder }: RepositoryCont
         }
       }),
 
-    clearHistory: snippetId =>
-      database.runTransaction(async transaction => {
+    clearHistory: async snippetId => {
+      await database.runTransaction(async transaction => {
         const rowId = await readRowId(transaction, snippetId);
         await transaction.executeStatement('DELETE FROM snippet_version WHERE snippet_row_id = ?', [rowId]);
-      }),
+      });
+      await vacuumAfterDeletion(database);
+    },
   };
 }

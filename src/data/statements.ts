@@ -4,14 +4,14 @@ import { SnippetNotFoundError } from './errors';
 /** SQLite accepts 32,766. Each one is converted on the JavaScript thread, so a lower limit keeps frames short. */
 const MAX_PARAMETER_COUNT = 8_000;
 const MAX_STATEMENT_TEXT_LENGTH = 1_000_000;
-export const ID_BATCH_LIMITS: BatchLimits = { maxCount: 10_000, maxLength: MAX_STATEMENT_TEXT_LENGTH };
+const ID_BATCH_LIMITS: BatchLimits = { maxCount: 10_000, maxLength: MAX_STATEMENT_TEXT_LENGTH };
 
-/** SQL for the `row_id` of the snippet whose id is the next parameter. */
-export const SNIPPET_ROW_ID = '(SELECT row_id FROM snippet WHERE id = ?)';
 /** SQL for the ids that `executeForIds` binds. */
 export const BOUND_IDS = '(SELECT value FROM json_each(?1))';
 /** SQL for the `row_id` of each snippet in `BOUND_IDS`. */
 export const BOUND_ROW_IDS = `(SELECT row_id FROM snippet WHERE id IN ${BOUND_IDS})`;
+/** SQL that joins `BOUND_IDS` to `snippet`. `ORDER BY bound_id.key` keeps their order. */
+export const BOUND_SNIPPETS = 'json_each(?1) AS bound_id CROSS JOIN snippet ON snippet.id = bound_id.value';
 
 export interface BatchLimits {
   maxCount: number;
@@ -68,32 +68,24 @@ export async function executeForSnippet<Row>(
   return row;
 }
 
-export interface InsertStatement {
-  /** The table and its column list. */
-  into: string;
-  /** The SQL of one row, with a `?` for each of its values. */
-  row: string;
-  /** `ON CONFLICT` and `RETURNING` clauses. */
-  suffix?: string;
-}
-
 function getTextLength(row: SqlValue[]): number {
   return row.reduce<number>((length, value) => length + (typeof value === 'string' ? value.length : 0), 0);
 }
 
-/** Inserts `rows` with multi-row statements of bounded size, and concatenates what they return. */
-export async function insertRows<Row = never>(
+/** Runs `buildSql(valuesClause)` for each batch of `rows` and concatenates the results. */
+export async function executeForRows<Row = never>(
   transaction: StatementExecutor,
-  { into, row, suffix = '' }: InsertStatement,
+  buildSql: (valuesClause: string) => string,
   rows: SqlValue[][],
 ): Promise<Row[]> {
   if (rows.length === 0) {
     return [];
   }
+  const rowPlaceholders = `(${rows[0].map(() => '?').join(', ')})`;
   const limits = { maxCount: Math.floor(MAX_PARAMETER_COUNT / rows[0].length), maxLength: MAX_STATEMENT_TEXT_LENGTH };
   const rowBatches: Row[][] = [];
   for (const batch of splitIntoBatches(rows, limits, getTextLength)) {
-    const sql = `INSERT INTO ${into} VALUES ${batch.map(() => row).join(', ')} ${suffix}`;
+    const sql = buildSql(`VALUES ${batch.map(() => rowPlaceholders).join(', ')}`);
     rowBatches.push(await transaction.executeStatement<Row>(sql, batch.flat()));
   }
   return rowBatches.flat();

@@ -23,12 +23,15 @@ export function buildDescriptionExcerpt(description: string, searchTerms: string
 
 /** Describes the first line of `code` that holds a term, or returns null when there is none. */
 export function buildCodeExcerpt(code: string, searchTerms: string[]): CodeExcerpt | null {
-  const lineIndex = foldText(code)
-    .split('\n')
-    .findIndex(foldedLine => searchTerms.some(term => foldedLine.includes(term)));
-  if (lineIndex < 0) {
+  const foldedCode = foldText(code);
+  const matchOffset = searchTerms
+    .map(term => foldedCode.indexOf(term))
+    .reduce((firstOffset, offset) => (offset < 0 ? firstOffset : Math.min(firstOffset, offset)), Infinity);
+  if (matchOffset === Infinity) {
     return null;
   }
-  const line = code.split('\n', lineIndex + 1)[lineIndex];
-  return { lineNumber: lineIndex + 1, text: cutAroundFirstMatch(line.trim(), searchTerms) };
+  // Folding changes offsets but not line numbers.
+  const lineNumber = foldedCode.slice(0, matchOffset).split('\n').length;
+  const line = code.split('\n', lineNumber)[lineNumber - 1];
+  return { lineNumber, text: cutAroundFirstMatch(line.trim(), searchTerms) };
 }

@@ -3,6 +3,7 @@ import type { LibraryRepository } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { insertDefaultSettings, writeSettings } from '../settingsRepository';
 import type { TitleOrder } from '../snippets/titleOrder';
+import { vacuumAfterDeletion } from '../vacuum';
 import { mergeRecords } from './mergeRecords';
 import { openSnapshot } from './openSnapshot';
 import { planMerge } from './planMerge';
@@ -43,7 +44,7 @@ export function createLibraryRepository({ database, titleOrder }: RepositoryCont
         await transaction.executeStatement('DELETE FROM settings');
         await insertDefaultSettings(transaction);
       });
-      await database.executeStatement('VACUUM');
+      await vacuumAfterDeletion(database);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { replaceLoneSurrogates } from '../../domain/codePoints';
 import type { SnippetRecord } from '../../domain/libraryRecords';
 import type { StatementExecutor } from '../database';
 import type { MergeOutcome, MergeStrategy } from '../repository';
@@ -17,9 +18,10 @@ function isNewer(updatedAt: number | null, otherUpdatedAt: number | null): boole
 function selectNewestRecords(records: SnippetRecord[]): Map<string, SnippetRecord> {
   const recordsById = new Map<string, SnippetRecord>();
   for (const record of records) {
-    const previousRecord = recordsById.get(record.id);
+    const id = replaceLoneSurrogates(record.id);
+    const previousRecord = recordsById.get(id);
     if (!previousRecord || isNewer(record.updatedAt, previousRecord.updatedAt)) {
-      recordsById.set(record.id, record);
+      recordsById.set(id, { ...record, id });
     }
   }
   return recordsById;

@@ -40,7 +40,7 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX snippet_by_recency ON snippet (pinned_at, updated_at, id, is_favorite)',
   'CREATE INDEX snippet_by_copies ON snippet (pinned_at, copy_count, last_copied_at, updated_at, id, is_favorite)',
   'CREATE INDEX snippet_by_last_copy ON snippet (last_copied_at) WHERE last_copied_at IS NOT NULL',
-  'CREATE INDEX snippet_by_favorite ON snippet (pinned_at) WHERE is_favorite',
+  'CREATE INDEX snippet_by_favorite ON snippet (is_favorite) WHERE is_favorite = 1',
   'CREATE INDEX snippet_by_language ON snippet (language)',
   'CREATE INDEX snippet_by_category ON snippet (category_id)',
 
@@ -52,6 +52,7 @@ export const INITIAL_SCHEMA = [
 
   `CREATE TABLE snippet_search (
     snippet_row_id INTEGER PRIMARY KEY REFERENCES snippet ON DELETE CASCADE,
+    metadata TEXT GENERATED ALWAYS AS (title || ' ' || tag || ' ' || language || ' ' || description) STORED,
     title TEXT NOT NULL,
     tag TEXT NOT NULL,
     language TEXT NOT NULL,

@@ -22,12 +22,15 @@ interface TermsSql {
   scores: string[];
 }
 
+/** The `metadata` column joins every field but the code. */
 function buildTermCondition(termSql: string): string {
-  return `(${SEARCH_FIELDS.map(field => `instr(search.${field}, ${termSql})`).join(' OR ')})`;
+  return `(instr(search.metadata, ${termSql}) OR instr(search.code, ${termSql}))`;
 }
 
+/** In a row that matches, a term outside the metadata is in the code, so the code is never scanned twice. */
 function buildTermScore(termSql: string): string {
-  return SEARCH_FIELDS.map(field => `iif(instr(search.${field}, ${termSql}), ${FIELD_WEIGHTS[field]}, 0)`).join(' + ');
+  const weights = SEARCH_FIELDS.map(field => `iif(instr(search.${field}, ${termSql}), ${FIELD_WEIGHTS[field]}, 0)`);
+  return `iif(instr(search.metadata, ${termSql}), ${weights.join(' + ')}, ${FIELD_WEIGHTS.code})`;
 }
 
 function buildTermsSql(searchTerms: string[], bindParameter: BindParameter): TermsSql {
@@ -49,7 +52,7 @@ function buildFilterConditions(filters: SearchFilters, bindParameter: BindParame
     `(SELECT value FROM json_each(${bindParameter(JSON.stringify(values))}))`;
   const conditions: string[] = [];
   if (filters.favoritesOnly) {
-    conditions.push('is_favorite');
+    conditions.push('is_favorite = 1');
   }
   if (filters.languages.length > 0) {
     conditions.push(`snippet.language IN ${bindList(filters.languages)}`);

@@ -2,14 +2,11 @@ import { parseSearchTerms } from '../../domain/searchText';
 import { getLanguage } from '../../syntax';
 import type { StatementExecutor } from '../database';
 import type { StoredSnippet } from '../snippets/storedSnippet';
-import { BOUND_ROW_IDS, executeForIds, insertRows, SNIPPET_ROW_ID, type InsertStatement } from '../statements';
+import { BOUND_IDS, executeForIds, executeForRows } from '../statements';
 
-const UPSERT_SEARCH_COLUMNS: InsertStatement = {
-  into: 'snippet_search (snippet_row_id, title, tag, language, description, code)',
-  row: `(${SNIPPET_ROW_ID}, ?, '', ?, ?, ?)`,
-  suffix: `ON CONFLICT DO UPDATE SET title = excluded.title, language = excluded.language,
-    description = excluded.description, code = excluded.code`,
-};
+/** SQL for the `tag` column of the current `snippet` row. */
+const TAG_COLUMN = `(SELECT ifnull(group_concat(folded_name, ' '), '')
+  FROM snippet_tag JOIN tag ON tag.id = tag_id WHERE snippet_tag.snippet_row_id = snippet.row_id)`;
 
 /** A term holds no whitespace, so it occurs in `text` exactly when it occurs in one of the distinct tokens. */
 function buildSearchColumn(text: string): string {
@@ -20,10 +17,7 @@ function buildSearchColumn(text: string): string {
 export async function refreshTagColumn(transaction: StatementExecutor, snippetIds: string[]): Promise<void> {
   await executeForIds(
     transaction,
-    `UPDATE snippet_search SET tag = (
-       SELECT ifnull(group_concat(folded_name, ' '), '') FROM snippet_tag JOIN tag ON tag.id = tag_id
-       WHERE snippet_row_id = snippet_search.snippet_row_id)
-     WHERE snippet_row_id IN ${BOUND_ROW_IDS}`,
+    `UPDATE snippet_search SET tag = ${TAG_COLUMN} FROM snippet WHERE row_id = snippet_row_id AND id IN ${BOUND_IDS}`,
     snippetIds,
   );
 }
@@ -34,9 +28,12 @@ export async function writeSearchColumns(transaction: StatementExecutor, snippet
     id,
     ...[title, `${language} ${getLanguage(language).name}`, description, code].map(buildSearchColumn),
   ]);
-  await insertRows(transaction, UPSERT_SEARCH_COLUMNS, rows);
-  await refreshTagColumn(
+  await executeForRows(
     transaction,
-    snippets.map(snippet => snippet.id),
+    valuesClause => `WITH input (id, title, language, description, code) AS (${valuesClause})
+      INSERT OR REPLACE INTO snippet_search (snippet_row_id, title, tag, language, description, code)
+      SELECT row_id, input.title, ${TAG_COLUMN}, input.language, input.description, input.code
+      FROM input CROSS JOIN snippet USING (id)`,
+    rows,
   );
 }

@@ -5,7 +5,7 @@ import type { StatementExecutor } from '../database';
 import type { SearchPage, SearchRepository, SearchRequest } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { SUMMARY_COLUMNS, toSummary, type SummaryRow } from '../snippets/readSnippets';
-import { executeForIds } from '../statements';
+import { BOUND_SNIPPETS, executeForIds } from '../statements';
 import { createTaskQueue } from '../taskQueue';
 import { rankSnippets, SEARCH_FIELDS } from './rankSnippets';
 
@@ -16,7 +16,7 @@ interface ResultRow extends SummaryRow, Record<`${SearchField}Matches`, number> 
 }
 
 function buildFieldCondition(field: SearchField): string {
-  return `EXISTS (SELECT 1 FROM json_each(?2) AS term WHERE instr(search.${field}, term.value))`;
+  return `EXISTS (SELECT 1 FROM term WHERE instr(search.${field}, term.value))`;
 }
 
 async function readResults(
@@ -26,13 +26,12 @@ async function readResults(
 ): Promise<SearchResult[]> {
   const rows = await executeForIds<ResultRow>(
     transaction,
-    `SELECT ${SUMMARY_COLUMNS}, snippet.description,
+    `WITH term AS MATERIALIZED (SELECT value FROM json_each(?2))
+     SELECT ${SUMMARY_COLUMNS}, snippet.description,
        ${SEARCH_FIELDS.map(field => `${buildFieldCondition(field)} AS ${field}Matches`).join(', ')},
        iif(${buildFieldCondition('code')}, (SELECT code FROM snippet_code WHERE snippet_row_id = row_id), NULL) AS code
-     FROM json_each(?1) AS requested
-       CROSS JOIN snippet ON snippet.id = requested.value
-       CROSS JOIN snippet_search AS search ON search.snippet_row_id = row_id
-     ORDER BY requested.key`,
+     FROM ${BOUND_SNIPPETS} CROSS JOIN snippet_search AS search ON search.snippet_row_id = row_id
+     ORDER BY bound_id.key`,
     snippetIds,
     [JSON.stringify(searchTerms)],
   );

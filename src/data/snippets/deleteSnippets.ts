@@ -3,15 +3,16 @@ import type { DeletedSnippets } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { BOUND_IDS, executeForIds } from '../statements';
 import { insertMemberships, readMemberships } from '../taxonomy/memberships';
+import { vacuumAfterDeletion } from '../vacuum';
 import { planReadBatches, readStoredSnippets } from './readStoredSnippets';
 import { splitIntoWriteBatches, type StoredSnippet } from './storedSnippet';
 import { writeSnippets } from './writeStoredSnippets';
 
-export function deleteSnippets(
+export async function deleteSnippets(
   { database, titleOrder }: RepositoryContext,
   snippetIds: string[],
 ): Promise<DeletedSnippets> {
-  return database.runTransaction(async transaction => {
+  const deletedSnippets = await database.runTransaction(async transaction => {
     const memberships = await readMemberships(transaction, snippetIds);
     const snippets: StoredSnippet[] = [];
     for (const batch of await planReadBatches(transaction, snippetIds, { includeVersions: true })) {
@@ -21,6 +22,8 @@ export function deleteSnippets(
     await executeForIds(transaction, `DELETE FROM snippet WHERE id IN ${BOUND_IDS}`, snippetIds);
     return { snippets, memberships };
   });
+  await vacuumAfterDeletion(database);
+  return deletedSnippets;
 }
 
 async function findExistingIds(

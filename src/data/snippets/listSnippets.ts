@@ -8,6 +8,9 @@ import type { TitleOrder } from './titleOrder';
 
 type ListRequest = SnippetScope & SnippetOrder & PageRequest;
 
+/** A collection up to this size is sorted whole. A larger one fills a page sooner from the sort index. */
+const MAX_SMALL_COLLECTION_SIZE = 500;
+
 // NULL sorts last under DESC, so unpinned snippets follow the pinned ones.
 const INDEXED_SORTS = {
   recent: { index: 'snippet_by_recency', orderBy: 'pinned_at DESC, updated_at DESC, id DESC' },
@@ -23,7 +26,7 @@ const INDEXED_SORTS = {
  */
 function buildScopeClauses({ collectionId, favoritesOnly }: SnippetScope, index?: string): string {
   const snippetTable = index ? `snippet INDEXED BY ${index}` : 'snippet';
-  const favoriteCondition = favoritesOnly ? 'is_favorite' : 'TRUE';
+  const favoriteCondition = favoritesOnly ? 'is_favorite = 1' : 'TRUE';
   if (collectionId === null) {
     return `FROM ${snippetTable} WHERE ${favoriteCondition}`;
   }
@@ -36,18 +39,23 @@ function getScopeParameters({ collectionId }: SnippetScope): SqlValue[] {
   return collectionId === null ? [] : [collectionId];
 }
 
-/** A large collection fills a page after a few entries of the sort index. A small one is faster to sort whole. */
-async function shouldWalkSortIndex(transaction: StatementExecutor, request: ListRequest): Promise<boolean> {
-  if (request.collectionId === null) {
-    return true;
+/** Like `buildScopeClauses`, for a query that needs only `row_id` and can therefore read one index alone. */
+function buildRowIdClauses(scope: SnippetScope): string {
+  if (scope.favoritesOnly) {
+    return buildScopeClauses(scope);
   }
-  const [{ memberCount, snippetCount }] = await transaction.executeStatement<Record<string, number>>(
-    `SELECT count(*) AS memberCount, (SELECT count(*) FROM snippet) AS snippetCount
-     FROM membership WHERE collection_id = ?`,
-    [request.collectionId],
-  );
-  const expectedEntryCount = ((request.offset + request.limit) * snippetCount) / memberCount;
-  return expectedEntryCount < memberCount;
+  return scope.collectionId === null
+    ? 'FROM snippet'
+    : 'FROM (SELECT snippet_row_id AS row_id FROM membership WHERE collection_id = ?1)';
+}
+
+async function isSmallCollection(transaction: StatementExecutor, { collectionId }: SnippetScope): Promise<boolean> {
+  if (collectionId === null) {
+    return false;
+  }
+  const sql = 'SELECT 1 FROM membership WHERE collection_id = ? LIMIT 1 OFFSET ?';
+  const rows = await transaction.executeStatement(sql, [collectionId, MAX_SMALL_COLLECTION_SIZE]);
+  return rows.length === 0;
 }
 
 async function listIdsByIndex(
@@ -56,7 +64,7 @@ async function listIdsByIndex(
   request: ListRequest,
 ): Promise<string[]> {
   const { index, orderBy } = INDEXED_SORTS[sortMode];
-  const clauses = buildScopeClauses(request, (await shouldWalkSortIndex(transaction, request)) ? index : undefined);
+  const clauses = buildScopeClauses(request, (await isSmallCollection(transaction, request)) ? undefined : index);
   const rows = await transaction.executeStatement<{ id: string }>(
     `SELECT id ${clauses} ORDER BY ${orderBy} LIMIT ? OFFSET ?`,
     [...getScopeParameters(request), request.limit, request.offset],
@@ -70,7 +78,7 @@ async function readScopeRowIds(transaction: StatementExecutor, scope: SnippetSco
     return null;
   }
   const [{ rowIdsJson }] = await transaction.executeStatement<{ rowIdsJson: string }>(
-    `SELECT json_group_array(row_id) AS rowIdsJson ${buildScopeClauses(scope)}`,
+    `SELECT json_group_array(row_id) AS rowIdsJson ${buildRowIdClauses(scope)}`,
     getScopeParameters(scope),
   );
   return new Set(JSON.parse(rowIdsJson));
@@ -125,17 +133,9 @@ export async function listSnippetIds(executor: StatementExecutor, scope: Snippet
   return JSON.parse(idsJson);
 }
 
-function buildTotalCountClauses(scope: SnippetScope): string {
-  if (scope.favoritesOnly) {
-    return buildScopeClauses(scope);
-  }
-  // These forms count index entries and read no snippet row.
-  return scope.collectionId === null ? 'FROM snippet' : 'FROM membership WHERE collection_id = ?1';
-}
-
 export async function countSnippets(executor: StatementExecutor, scope: SnippetScope): Promise<SnippetCounts> {
   const [counts] = await executor.executeStatement<SnippetCounts>(
-    `SELECT (SELECT count(*) ${buildTotalCountClauses(scope)}) AS totalCount, count(*) AS pinnedCount
+    `SELECT (SELECT count(*) ${buildRowIdClauses(scope)}) AS totalCount, count(*) AS pinnedCount
      ${buildScopeClauses(scope, INDEXED_SORTS.recent.index)} AND pinned_at IS NOT NULL`,
     getScopeParameters(scope),
   );

@@ -1,6 +1,6 @@
 import type { Snippet, SnippetSummary } from '../../domain/snippet';
 import type { StatementExecutor } from '../database';
-import { executeForIds, executeForSnippet } from '../statements';
+import { BOUND_SNIPPETS, executeForIds, executeForSnippet } from '../statements';
 import { sortByName } from '../taxonomy/names';
 
 export interface SummaryRow extends Omit<SnippetSummary, 'tags' | 'isFavorite' | 'isPinned'> {
@@ -43,8 +43,7 @@ export function toSummary(row: SummaryRow): SnippetSummary {
 export async function readSummaries(transaction: StatementExecutor, snippetIds: string[]): Promise<SnippetSummary[]> {
   const rows = await executeForIds<SummaryRow>(
     transaction,
-    `SELECT ${SUMMARY_COLUMNS} FROM json_each(?1) AS requested CROSS JOIN snippet ON snippet.id = requested.value
-     ORDER BY requested.key`,
+    `SELECT ${SUMMARY_COLUMNS} FROM ${BOUND_SNIPPETS} ORDER BY bound_id.key`,
     snippetIds,
   );
   return rows.map(toSummary);

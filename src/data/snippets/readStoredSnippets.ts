@@ -1,6 +1,6 @@
 import type { StatementExecutor } from '../database';
 import { SnippetNotFoundError } from '../errors';
-import { BOUND_IDS, executeForIds, splitIntoBatches } from '../statements';
+import { BOUND_SNIPPETS, executeForIds, splitIntoBatches } from '../statements';
 import { SNIPPET_BATCH_LIMITS, type StoredSnippet } from './storedSnippet';
 
 interface ReadOptions {
@@ -31,10 +31,8 @@ export async function readStoredSnippets(
        created_at AS createdAt, updated_at AS updatedAt,
        (SELECT json_group_array(tag_id ORDER BY position) FROM snippet_tag WHERE snippet_row_id = row_id) AS tagIdsJson,
        ${includeVersions ? VERSIONS_JSON : "'[]'"} AS versionsJson
-     FROM json_each(?1) AS requested
-       CROSS JOIN snippet ON snippet.id = requested.value
-       CROSS JOIN snippet_code ON snippet_row_id = row_id
-     ORDER BY requested.key`,
+     FROM ${BOUND_SNIPPETS} CROSS JOIN snippet_code ON snippet_row_id = row_id
+     ORDER BY bound_id.key`,
     snippetIds,
   );
   return rows.map(({ tagIdsJson, versionsJson, ...row }) => ({
@@ -64,10 +62,8 @@ export async function planReadBatches(
   const rows = await executeForIds<{ id: string; byteCount: number }>(
     transaction,
     `SELECT snippet.id, octet_length(code) + ${includeVersions ? VERSIONS_LENGTH : 0} AS byteCount
-     FROM json_each(?1) AS requested
-       CROSS JOIN snippet ON snippet.id = requested.value
-       CROSS JOIN snippet_code ON snippet_row_id = row_id
-     ORDER BY requested.key`,
+     FROM ${BOUND_SNIPPETS} CROSS JOIN snippet_code ON snippet_row_id = row_id
+     ORDER BY bound_id.key`,
     snippetIds,
   );
   return splitIntoBatches(rows, SNIPPET_BATCH_LIMITS, row => row.byteCount).map(batch => batch.map(row => row.id));

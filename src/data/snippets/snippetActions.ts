@@ -7,6 +7,9 @@ import { BOUND_IDS, BOUND_ROW_IDS, executeForIds, executeForSnippet } from '../s
 import { getTagIds, upsertTags } from '../taxonomy/upsertByName';
 import { readSummaries } from './readSnippets';
 
+/** The last time that a `Date`, and therefore a backup, can hold. */
+const MAX_TIMESTAMP = 8.64e15;
+
 export function recordCopy(database: Database, snippetId: string): Promise<SnippetSummary> {
   return database.runTransaction(async transaction => {
     const sql = 'UPDATE snippet SET copy_count = copy_count + 1, last_copied_at = ?2 WHERE id = ?1 RETURNING id';
@@ -18,7 +21,7 @@ export function recordCopy(database: Database, snippetId: string): Promise<Snipp
 
 export async function setPinned(database: Database, snippetId: string, isPinned: boolean): Promise<void> {
   // A new pin sorts first even within the millisecond of the last one, or after the clock was set back.
-  const nextPinnedAt = 'max(?3, (SELECT ifnull(max(pinned_at) + 1, 0) FROM snippet))';
+  const nextPinnedAt = `max(?3, (SELECT ifnull(max(pinned_at) + 1, 0) FROM snippet WHERE pinned_at < ${MAX_TIMESTAMP}))`;
   const sql = `UPDATE snippet SET pinned_at = iif(?2, ifnull(pinned_at, ${nextPinnedAt}), NULL) WHERE id = ?1 RETURNING id`;
   await executeForSnippet(database, sql, snippetId, [Number(isPinned), Date.now()]);
 }

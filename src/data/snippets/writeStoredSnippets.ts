@@ -3,7 +3,7 @@ import { PREVIEW_LINE_COUNT } from '../../domain/snippet';
 import { MAX_VERSION_COUNT } from '../../domain/validation';
 import type { SqlValue, StatementExecutor } from '../database';
 import { writeSearchColumns } from '../search/searchColumns';
-import { BOUND_ROW_IDS, executeForIds, insertRows, SNIPPET_ROW_ID, type InsertStatement } from '../statements';
+import { BOUND_ROW_IDS, executeForIds, executeForRows } from '../statements';
 import type { StoredSnippet } from './storedSnippet';
 import type { TitleOrder } from './titleOrder';
 
@@ -22,30 +22,36 @@ const SNIPPET_COLUMNS = [
   'created_at',
   'updated_at',
 ];
-const UPSERT_SNIPPET: InsertStatement = {
-  into: `snippet (id, ${SNIPPET_COLUMNS.join(', ')})`,
-  row: `(?, ${SNIPPET_COLUMNS.map(() => '?').join(', ')})`,
-  suffix: `ON CONFLICT (id) DO UPDATE SET ${SNIPPET_COLUMNS.map(name => `${name} = excluded.${name}`).join(', ')}`,
-};
-// The update fires the keep_replaced_code trigger, which inserts the previous code into snippet_version.
-const UPSERT_CODE: InsertStatement = {
-  into: 'snippet_code (snippet_row_id, saved_at, code)',
-  row: `(${SNIPPET_ROW_ID}, ?, ?)`,
-  suffix: 'ON CONFLICT DO UPDATE SET saved_at = excluded.saved_at, code = excluded.code WHERE code <> excluded.code',
-};
-const INSERT_VERSION: InsertStatement = {
-  into: 'snippet_version (snippet_row_id, saved_at, code)',
-  row: `(${SNIPPET_ROW_ID}, ?, ?)`,
-};
-const INSERT_SNIPPET_TAG: InsertStatement = {
-  into: 'snippet_tag (snippet_row_id, tag_id, position)',
-  row: `(${SNIPPET_ROW_ID}, ?, ?)`,
-};
+
+function buildSnippetUpsert(valuesClause: string): string {
+  return `INSERT INTO snippet (id, ${SNIPPET_COLUMNS.join(', ')}) ${valuesClause}
+    ON CONFLICT (id) DO UPDATE SET ${SNIPPET_COLUMNS.map(name => `${name} = excluded.${name}`).join(', ')}`;
+}
+
+function buildVersionInsert(valuesClause: string): string {
+  return `WITH input (id, saved_at, code) AS (${valuesClause})
+    INSERT INTO snippet_version (snippet_row_id, saved_at, code)
+    SELECT row_id, saved_at, code FROM input CROSS JOIN snippet USING (id)`;
+}
+
+/** The update fires the `keep_replaced_code` trigger, which inserts the previous code into `snippet_version`. */
+function buildCodeUpsert(valuesClause: string): string {
+  return `WITH input (id, saved_at, code) AS (${valuesClause})
+    INSERT INTO snippet_code (snippet_row_id, saved_at, code)
+    SELECT row_id, saved_at, code FROM input CROSS JOIN snippet USING (id)
+    ON CONFLICT DO UPDATE SET saved_at = excluded.saved_at, code = excluded.code WHERE code <> excluded.code`;
+}
+
+function buildTagInsert(valuesClause: string): string {
+  return `WITH input (id, tag_id, position) AS (${valuesClause})
+    INSERT INTO snippet_tag (snippet_row_id, tag_id, position)
+    SELECT row_id, tag_id, position FROM input CROSS JOIN snippet USING (id)`;
+}
 
 function buildPreviewCode(code: string): string {
   return code
     .split('\n', PREVIEW_LINE_COUNT)
-    .map(line => truncateText(line, MAX_PREVIEW_LINE_LENGTH))
+    .map(line => (line.length > MAX_PREVIEW_LINE_LENGTH ? `${truncateText(line, MAX_PREVIEW_LINE_LENGTH)}…` : line))
     .join('\n');
 }
 
@@ -83,10 +89,10 @@ export async function writeSnippets(
   const codeRows = snippets.map(({ id, updatedAt, code }) => [id, updatedAt, code]);
   const tagRows = snippets.flatMap(({ id, tagIds }) => tagIds.map((tagId, position) => [id, tagId, position]));
   titleOrder.invalidateSnippets(snippets.map(snippet => snippet.id));
-  await insertRows(transaction, UPSERT_SNIPPET, snippets.map(toSnippetRow));
-  await insertRows(transaction, INSERT_VERSION, snippets.flatMap(toVersionRows));
-  await insertRows(transaction, UPSERT_CODE, codeRows);
-  await insertRows(transaction, INSERT_SNIPPET_TAG, tagRows);
+  await executeForRows(transaction, buildSnippetUpsert, snippets.map(toSnippetRow));
+  await executeForRows(transaction, buildVersionInsert, snippets.flatMap(toVersionRows));
+  await executeForRows(transaction, buildCodeUpsert, codeRows);
+  await executeForRows(transaction, buildTagInsert, tagRows);
   await writeSearchColumns(transaction, snippets);
 }
 

@@ -1,31 +1,28 @@
 import type { StatementExecutor } from '../database';
 import type { Membership } from '../snippets/storedSnippet';
-import { BOUND_IDS, executeForIds, ID_BATCH_LIMITS, SNIPPET_ROW_ID, splitIntoBatches } from '../statements';
+import { BOUND_IDS, BOUND_SNIPPETS, executeForIds, executeForRows } from '../statements';
 
 /** Resolves the memberships in the order of `snippetIds`. */
 export function readMemberships(transaction: StatementExecutor, snippetIds: string[]): Promise<Membership[]> {
   return executeForIds<Membership>(
     transaction,
     `SELECT collection_id AS collectionId, snippet.id AS snippetId, added_at AS addedAt
-     FROM json_each(?1) AS requested
-       CROSS JOIN snippet ON snippet.id = requested.value
-       CROSS JOIN membership ON snippet_row_id = row_id
-     ORDER BY requested.key`,
+     FROM ${BOUND_SNIPPETS} CROSS JOIN membership ON snippet_row_id = row_id
+     ORDER BY bound_id.key`,
     snippetIds,
   );
 }
 
 /** Ignores a membership that already exists, or whose collection or snippet does not. */
 export async function insertMemberships(transaction: StatementExecutor, memberships: Membership[]): Promise<void> {
-  for (const batch of splitIntoBatches(memberships, ID_BATCH_LIMITS, ({ snippetId }) => snippetId.length)) {
-    await transaction.executeStatement(
-      `INSERT OR IGNORE INTO membership (collection_id, snippet_row_id, added_at)
-       SELECT collection.id, row_id, value ->> 2 FROM json_each(?)
-         CROSS JOIN collection ON collection.id = value ->> 0
-         CROSS JOIN snippet ON snippet.id = value ->> 1`,
-      [JSON.stringify(batch.map(({ collectionId, snippetId, addedAt }) => [collectionId, snippetId, addedAt]))],
-    );
-  }
+  await executeForRows(
+    transaction,
+    valuesClause => `WITH input (collection_id, snippet_id, added_at) AS (${valuesClause})
+      INSERT OR IGNORE INTO membership (collection_id, snippet_row_id, added_at)
+      SELECT collection_id, row_id, added_at
+      FROM input CROSS JOIN collection ON collection.id = collection_id CROSS JOIN snippet ON snippet.id = snippet_id`,
+    memberships.map(({ collectionId, snippetId, addedAt }) => [collectionId, snippetId, addedAt]),
+  );
 }
 
 /** Resolves the number of memberships that were added or removed. Unknown `collectionIds` are ignored. */
@@ -36,7 +33,9 @@ export async function setSnippetCollections(
 ): Promise<number> {
   const parameters = [JSON.stringify(collectionIds), snippetId];
   const removedRows = await transaction.executeStatement(
-    `DELETE FROM membership WHERE collection_id NOT IN ${BOUND_IDS} AND snippet_row_id = ${SNIPPET_ROW_ID} RETURNING 1`,
+    `DELETE FROM membership
+     WHERE collection_id NOT IN ${BOUND_IDS} AND snippet_row_id = (SELECT row_id FROM snippet WHERE id = ?2)
+     RETURNING 1`,
     parameters,
   );
   const addedRows = await transaction.executeStatement(

@@ -6,7 +6,7 @@ import { ACCENT_COLORS } from '../../domain/settings';
 import { normalizeTag, normalizeTags, validateName, validateTag } from '../../domain/validation';
 import { assertValid } from '../../domain/validationProblem';
 import type { SqlValue, StatementExecutor } from '../database';
-import { insertRows } from '../statements';
+import { executeForRows } from '../statements';
 
 /** Ids by `normalizeTag(name)` for tags, and by `getNameKey(name)` for categories and collections. */
 export type IdsByName = Map<string, string>;
@@ -31,14 +31,11 @@ async function upsertRows(
   columns: string[],
   rows: SqlValue[][],
 ): Promise<IdsByName> {
-  const storedRows = await insertRows<{ key: string; id: string }>(
+  const storedRows = await executeForRows<{ key: string; id: string }>(
     transaction,
-    {
-      into: `${table} (id, ${columns.join(', ')})`,
-      row: `(?, ${columns.map(() => '?').join(', ')})`,
-      // DO NOTHING would leave the existing rows out of RETURNING.
-      suffix: `ON CONFLICT (${columns[0]}) DO UPDATE SET created_at = created_at RETURNING ${columns[0]} AS key, id`,
-    },
+    // DO NOTHING would leave the existing rows out of RETURNING.
+    valuesClause => `INSERT INTO ${table} (id, ${columns.join(', ')}) ${valuesClause}
+      ON CONFLICT (${columns[0]}) DO UPDATE SET created_at = created_at RETURNING ${columns[0]} AS key, id`,
     rows.map(row => [createId(), ...row]),
   );
   return new Map(storedRows.map(({ key, id }) => [key, id]));
