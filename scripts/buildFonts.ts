@@ -4,8 +4,8 @@ import * as fontkit from 'fontkit';
 import subsetFont from 'subset-font';
 import iconNames from '../assets/iconNames.json';
 
-const CODE_FONT_SOURCE_PATH = 'node_modules/jetbrains-mono/fonts/webfonts/JetBrainsMonoNL-Regular.woff2';
-const ICON_FONT_SOURCE_PATH = 'node_modules/material-symbols/material-symbols-rounded.woff2';
+const CODE_FONT_SOURCE_PATH = require.resolve('jetbrains-mono/fonts/webfonts/JetBrainsMonoNL-Regular.woff2');
+const ICON_FONT_SOURCE_PATH = require.resolve('material-symbols/material-symbols-rounded.woff2');
 
 const ICON_FONT_VARIANTS = [
   { postScriptName: 'SnipwellSymbols-Outline', fill: 0 },

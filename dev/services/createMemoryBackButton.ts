@@ -1,6 +1,6 @@
 import type { BackButton } from '../../src/platform/services';
 
-export interface MemoryBackButton extends BackButton {
+interface MemoryBackButton extends BackButton {
   /** Calls the newest listener. Returns false when there is none, where a phone would navigate back. */
   dispatchPress(): boolean;
 }
