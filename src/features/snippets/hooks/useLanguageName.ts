@@ -1,8 +1,8 @@
+import { formatLanguageName } from '../../../i18n/formatLanguageName';
 import { useMessages } from '../../../i18n/useMessages';
-import { getLanguage, PLAIN_TEXT_KEY } from '../../../syntax';
 
-/** Returns a function from language key to display name. "Plain text" is the only name that is translated. */
+/** Returns a function from language key to display name. */
 export function useLanguageName(): (languageKey: string) => string {
   const messages = useMessages();
-  return languageKey => (languageKey === PLAIN_TEXT_KEY ? messages.snippet.plainText : getLanguage(languageKey).name);
+  return languageKey => formatLanguageName(languageKey, messages);
 }
