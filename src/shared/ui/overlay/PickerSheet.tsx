@@ -6,6 +6,7 @@ import { formatWriteError } from '../../../i18n/formatWriteError';
 import { useMessages } from '../../../i18n/useMessages';
 import { useLibraryMutation } from '../../hooks/useLibraryMutation';
 import { spacing } from '../../theme/tokens';
+import { toggleValue } from '../../toggleValue';
 import { Button } from '../Button';
 import { SearchField } from '../SearchField';
 import { useCurrentOverlay } from './OverlayLayer';
@@ -49,6 +50,7 @@ export function PickerSheet({
   const { close } = useCurrentOverlay();
   const [query, setQuery] = useState('');
   const [selectedValues, setSelectedValues] = useState(initialValues);
+  const [creationError, setCreationError] = useState<string>();
 
   function selectValue(value: string): void {
     const values = isMultiple ? toggleValue(selectedValues, value) : [value];
@@ -65,10 +67,11 @@ export function PickerSheet({
       setQuery('');
       selectValue(value);
     },
+    onError: error => setCreationError(formatWriteError(error, messages)),
   });
 
   function changeQuery(text: string): void {
-    creation.reset();
+    setCreationError(undefined);
     setQuery(text);
   }
 
@@ -86,7 +89,7 @@ export function PickerSheet({
         <SearchField
           placeholder={searchPlaceholder}
           value={query}
-          error={creation.error ? formatWriteError(creation.error, messages) : undefined}
+          error={creationError}
           enterKeyHint="done"
           onChangeText={changeQuery}
           onSubmitEditing={createFromQuery}
@@ -115,10 +118,6 @@ function filterByLabel(options: PickerOption[], query: string): PickerOption[] {
 function hasLabel(options: PickerOption[], label: string): boolean {
   const nameKey = getNameKey(label);
   return options.some(option => getNameKey(option.label) === nameKey);
-}
-
-function toggleValue(values: string[], value: string): string[] {
-  return values.includes(value) ? values.filter(otherValue => otherValue !== value) : [...values, value];
 }
 
 const styles = StyleSheet.create({

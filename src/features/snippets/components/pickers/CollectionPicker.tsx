@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ACCENT_COLORS } from '../../../../domain/settings';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useServices } from '../../../../shared/hooks/useServices';
 import { PickerSheet, type PickerSheetProps } from '../../../../shared/ui/overlay/PickerSheet';
 import { QueryFallback } from '../../../../shared/ui/QueryFallback';
+import { getDefaultCollectionColor } from '../../getDefaultCollectionColor';
 import { useCollections } from '../../hooks/useCollections';
 
 type CollectionPickerProps = Pick<PickerSheetProps, 'title' | 'initialValues' | 'isMultiple' | 'onChange'>;
@@ -14,7 +14,7 @@ export function CollectionPicker(props: CollectionPickerProps): ReactElement {
   const messages = useMessages();
   const query = useCollections();
   const collections = query.data ?? [];
-  const nextColor = ACCENT_COLORS[collections.length % ACCENT_COLORS.length];
+  const nextColor = getDefaultCollectionColor(collections.length);
 
   return (
     <PickerSheet
