@@ -11,6 +11,7 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   moreActions: 'More actions',
+  name: 'Name',
   none: 'None',
   retry: 'Retry',
   save: 'Save',

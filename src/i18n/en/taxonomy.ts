@@ -9,6 +9,7 @@ export const taxonomy = {
   mergeAction: 'Merge into another tag',
   mergePickerTitle: (sourceName: string) => `Merge “${sourceName}” into`,
   mergeTitle: (sourceName: string, targetName: string) => `Merge “${sourceName}” into “${targetName}”?`,
+  mergeOfferTitle: (name: string) => `“${name}” already exists. Merge the tags?`,
   mergeMessage: (sourceName: string, targetName: string, count: number) =>
     `“${targetName}” will replace “${sourceName}” on ${formatCount(count, 'snippet')}. This can’t be undone.`,
   merge: 'Merge',

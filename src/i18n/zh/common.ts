@@ -11,6 +11,7 @@ export const common: Messages['common'] = {
   done: '完成',
   loading: '正在加载',
   moreActions: '更多操作',
+  name: '名称',
   none: '无',
   retry: '重试',
   save: '保存',

@@ -10,6 +10,7 @@ export const taxonomy: Messages['taxonomy'] = {
   mergeAction: '合并到其他标签',
   mergePickerTitle: sourceName => `将“${sourceName}”合并到`,
   mergeTitle: (sourceName, targetName) => `将“${sourceName}”合并到“${targetName}”？`,
+  mergeOfferTitle: name => `“${name}”已存在，要合并这两个标签吗？`,
   mergeMessage: (sourceName, targetName, count) =>
     `${formatNumber(count)} 个片段的“${sourceName}”将被替换为“${targetName}”，此操作无法撤销。`,
   merge: '合并',
