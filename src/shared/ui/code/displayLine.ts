@@ -65,7 +65,8 @@ export function buildDisplayLine(tokens: Token[], maxColumnCount: number, marked
   const line: DisplayLine = { spans: [], columnCount: 0, omittedCount: 0 };
 
   for (const { text, type } of markedRanges ? markTokens(tokens, markedRanges) : tokens) {
-    const visibleText = truncateText(text, Math.max(maxColumnCount - line.columnCount, 0));
+    const freeColumnCount = line.omittedCount > 0 ? 0 : Math.max(maxColumnCount - line.columnCount, 0);
+    const visibleText = truncateText(text, freeColumnCount);
     if (visibleText !== '') {
       const displayText = expandTabs(visibleText.replace(LINE_BREAK_CHARACTER, ' '), line.columnCount);
       line.spans.push({ text: displayText, type });

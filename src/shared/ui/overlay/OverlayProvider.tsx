@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactElement, useCallback, 
 import { Keyboard, StyleSheet } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { Layer } from '../Layer';
+import { ToastOutlet } from '../toast/ToastProvider';
 import { OverlayLayer } from './OverlayLayer';
 
 interface OverlayEntry {
@@ -69,6 +70,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
           {entry.element}
         </OverlayLayer>
       ))}
+      <ToastOutlet edge={topEntry ? 'top' : 'bottom'} />
     </OverlayContext>
   );
 }

@@ -17,19 +17,31 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-interface ToastProps extends ToastContent {
+export type ToastEdge = 'top' | 'bottom';
+
+export interface ToastState extends ToastContent {
   isVisible: boolean;
   onHide: () => void;
   onExited: () => void;
 }
 
-export function Toast({ message, isError, action, isVisible, onHide, onExited }: ToastProps): ReactElement {
-  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
+export function Toast({
+  message,
+  isError,
+  action,
+  isVisible,
+  onHide,
+  onExited,
+  edge,
+}: ToastState & { edge: ToastEdge }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
+  const position = edge === 'top' ? { top: insets.top + spacing.xs } : { bottom };
   const progress = useTransitionProgress(isVisible, onExited);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.sm, 0] });
 
   return (
-    <View style={[styles.container, { bottom }, action ? styles.interactive : styles.passive]}>
+    <View style={[styles.container, position, action ? styles.interactive : styles.passive]}>
       <Animated.View style={[styles.toast, { opacity: progress, transform: [{ translateY }] }]}>
         <Icon
           name={isError ? 'error' : 'check_circle'}

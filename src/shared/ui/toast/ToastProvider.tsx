@@ -1,7 +1,15 @@
-import { createContext, type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import { Toast, type ToastContent } from './Toast';
+import { Toast, type ToastContent, type ToastEdge, type ToastState } from './Toast';
 
 const CONFIRMATION_DURATION_MS = 1_800;
 const ERROR_DURATION_MS = 5_000;
@@ -15,6 +23,7 @@ interface ToastController {
 }
 
 const ToastContext = createContext<ToastController | null>(null);
+const ToastStateContext = createContext<ToastState | null>(null);
 
 export function useToast(): ToastController {
   return useRequiredContext(ToastContext, 'ToastContext');
@@ -51,12 +60,23 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     return () => clearTimeout(timer);
   }, [content, controller]);
 
+  const toastState = content && {
+    ...content,
+    isVisible,
+    onHide: controller.hideToast,
+    // A newer toast may have replaced this one during its exit transition.
+    onExited: () => setContent(current => (current === content ? null : current)),
+  };
+
   return (
     <ToastContext value={controller}>
-      {children}
-      {content && (
-        <Toast {...content} isVisible={isVisible} onHide={controller.hideToast} onExited={() => setContent(null)} />
-      )}
+      <ToastStateContext value={toastState}>{children}</ToastStateContext>
     </ToastContext>
   );
+}
+
+/** Renders the current toast. At the top edge it covers no row of an open sheet. */
+export function ToastOutlet({ edge }: { edge: ToastEdge }): ReactElement | null {
+  const toastState = useContext(ToastStateContext);
+  return toastState && <Toast {...toastState} edge={edge} />;
 }
