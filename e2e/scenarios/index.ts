@@ -1,6 +1,18 @@
+import { backupScenarios } from './backupScenarios';
+import { collectionScenarios } from './collectionScenarios';
 import { libraryScenarios } from './libraryScenarios';
 import type { Scenario } from './scenario';
+import { searchScenarios } from './searchScenarios';
+import { settingsScenarios } from './settingsScenarios';
+import { snippetScenarios } from './snippetScenarios';
+import { taxonomyScenarios } from './taxonomyScenarios';
 
 export const SCENARIOS: Record<string, Scenario> = {
+  ...backupScenarios,
+  ...collectionScenarios,
   ...libraryScenarios,
+  ...searchScenarios,
+  ...settingsScenarios,
+  ...snippetScenarios,
+  ...taxonomyScenarios,
 };

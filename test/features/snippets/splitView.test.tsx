@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { getListedTitles } from '../../support/getListedTitles';
+import {
+  pressBackButton,
+  pressButton,
+  pressControl,
+  renderLibrary,
+  resizeWindow,
+  TABLET_LANDSCAPE,
+  TABLET_PORTRAIT,
+} from '../../support/renderApp';
+
+async function renderOpenSnippet(windowSize: typeof TABLET_PORTRAIT) {
+  const app = await renderLibrary([{ title: 'Build' }], windowSize);
+  await pressButton('Build, Python');
+  return app;
+}
+
+it('shows a prompt in the detail pane until a snippet is opened', async () => {
+  await renderLibrary([{}], TABLET_LANDSCAPE);
+
+  expect(screen.getByText('No snippet open')).toBeOnTheScreen();
+});
+
+it('marks the card of the open snippet', async () => {
+  await renderOpenSnippet(TABLET_LANDSCAPE);
+
+  expect(screen.getByRole('button', { name: 'Build, Python' })).toBeSelected();
+});
+
+it('covers the list with the detail in portrait', async () => {
+  await renderOpenSnippet(TABLET_PORTRAIT);
+
+  expect(getListedTitles()).toEqual([]);
+});
+
+it('returns to the list on Android Back in portrait', async () => {
+  const app = await renderOpenSnippet(TABLET_PORTRAIT);
+
+  await pressBackButton(app);
+
+  expect(getListedTitles()).toEqual(['Build']);
+});
+
+it('keeps the state of the detail across a rotation', async () => {
+  await renderOpenSnippet(TABLET_PORTRAIT);
+  await pressControl('switch', 'Wrap lines');
+
+  await resizeWindow(TABLET_LANDSCAPE);
+
+  expect(screen.getByRole('switch', { name: 'Wrap lines' })).toBeChecked();
+});
+
+it('keeps a sheet open across a rotation', async () => {
+  await renderOpenSnippet(TABLET_PORTRAIT);
+  await pressButton('More actions');
+
+  await resizeWindow(TABLET_LANDSCAPE);
+
+  expect(screen.getByRole('button', { name: 'Duplicate' })).toBeOnTheScreen();
+});
+
+it('empties the detail pane when a bulk action deletes its snippet', async () => {
+  await renderOpenSnippet(TABLET_LANDSCAPE);
+  await pressButton('Select snippets');
+  await pressButton('Select all');
+
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No snippet open')).toBeOnTheScreen();
+});
