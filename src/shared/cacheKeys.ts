@@ -9,6 +9,7 @@ const SEARCHES = [...LIBRARY, 'searches'] as const;
 export const cacheKeys = {
   startup: ['startup'],
   settings: ['settings'],
+  dataOperation: ['dataOperation'],
   library: LIBRARY,
   snippets: SNIPPETS,
   snippet: (snippetId: string) => [...SNIPPETS, 'detail', snippetId],
@@ -23,6 +24,7 @@ export const cacheKeys = {
   searches: SEARCHES,
   search: (query: string, filters: SearchFilters) => [...SEARCHES, query, filters],
   collections: [...LIBRARY, 'collections'],
+  memberIds: (collectionId: string) => [...LIBRARY, 'memberIds', collectionId],
   tags: [...LIBRARY, 'tags'],
   categories: [...LIBRARY, 'categories'],
   languages: [...LIBRARY, 'languages'],

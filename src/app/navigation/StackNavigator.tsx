@@ -1,9 +1,13 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ImportSourcesScreen } from '../../features/backup/screens/ImportSourcesScreen';
+import { AddSnippetsScreen } from '../../features/collections/screens/AddSnippetsScreen';
+import { CollectionDetailScreen } from '../../features/collections/screens/CollectionDetailScreen';
 import { LicensesScreen } from '../../features/settings/screens/LicensesScreen';
 import { FullScreenCodeScreen } from '../../features/snippets/screens/FullScreenCodeScreen';
 import { SnippetDetailScreen } from '../../features/snippets/screens/SnippetDetailScreen';
+import { TaxonomyScreen } from '../../features/taxonomy/screens/TaxonomyScreen';
 import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
 import type { StackParamList } from '../../shared/routes';
 import { colors } from '../../shared/theme/tokens';
@@ -23,7 +27,11 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SnippetDetail" component={SnippetDetailScreen} />
         <Stack.Screen name="FullScreenCode" component={FullScreenCodeScreen} />
+        <Stack.Screen name="CollectionDetail" component={CollectionDetailScreen} />
+        <Stack.Screen name="AddSnippets" component={AddSnippetsScreen} />
+        <Stack.Screen name="Taxonomy" component={TaxonomyScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="ImportSources" component={ImportSourcesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

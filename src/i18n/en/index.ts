@@ -1,7 +1,11 @@
+import { backup } from './backup';
+import { collections } from './collections';
 import { common } from './common';
 import { dates } from './dates';
 import { importProblems } from './importProblems';
+import { importSources } from './importSources';
 import { library } from './library';
+import { search } from './search';
 import { selection } from './selection';
 import { settings } from './settings';
 import { snippet } from './snippet';
@@ -12,10 +16,14 @@ import { validation } from './validation';
 export const en = {
   /** The BCP 47 tag that collates titles. */
   locale: 'en',
+  backup,
+  collections,
   common,
   dates,
   importProblems,
+  importSources,
   library,
+  search,
   selection,
   settings,
   snippet,

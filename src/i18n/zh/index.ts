@@ -1,8 +1,12 @@
 import type { Messages } from '../messages';
+import { backup } from './backup';
+import { collections } from './collections';
 import { common } from './common';
 import { dates } from './dates';
 import { importProblems } from './importProblems';
+import { importSources } from './importSources';
 import { library } from './library';
+import { search } from './search';
 import { selection } from './selection';
 import { settings } from './settings';
 import { snippet } from './snippet';
@@ -12,10 +16,14 @@ import { validation } from './validation';
 
 export const zh: Messages = {
   locale: 'zh',
+  backup,
+  collections,
   common,
   dates,
   importProblems,
+  importSources,
   library,
+  search,
   selection,
   settings,
   snippet,

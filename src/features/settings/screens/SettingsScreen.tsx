@@ -7,6 +7,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { ScrollContent } from '../../../shared/ui/ScrollContent';
 import { AboutSection } from '../components/AboutSection';
 import { AppearanceSection } from '../components/AppearanceSection';
+import { DataSection } from '../components/DataSection';
 import { LibrarySection } from '../components/LibrarySection';
 
 export function SettingsScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent ref={scrollViewRef}>
         <AppearanceSection />
         <LibrarySection />
+        <DataSection />
         <AboutSection />
       </ScrollContent>
     </Screen>

@@ -4,6 +4,8 @@ import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
 import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { TextButton } from '../../../shared/ui/TextButton';
+import { useImportJson } from '../../backup/hooks/useImport';
 import { EditorIllustration } from './EditorIllustration';
 
 /** In a shorter window the illustration would push the buttons out of view. */
@@ -13,6 +15,7 @@ export function LibraryEmptyState(): ReactElement {
   const { library } = useMessages();
   const navigation = useStackNavigation();
   const { height } = useWindowLayout();
+  const importJson = useImportJson();
 
   return (
     <EmptyState
@@ -26,6 +29,8 @@ export function LibraryEmptyState(): ReactElement {
         label={library.newSnippet}
         onPress={() => navigation.navigate('Editor', { snippetId: null })}
       />
+      <Button icon="download" label={library.importFile} onPress={importJson} />
+      <TextButton label={library.importFromApp} onPress={() => navigation.navigate('ImportSources')} />
     </EmptyState>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useMessages } from '../../../i18n/useMessages';
 import { Logo } from '../../../shared/ui/Logo';
+import { BackupReminder } from '../../backup/components/BackupReminder';
 import { DraftBanner } from '../components/DraftBanner';
 import { LibraryEmptyState } from '../components/LibraryEmptyState';
 import { SnippetBrowser } from '../components/list/SnippetBrowser';
@@ -12,7 +13,12 @@ export function LibraryScreen(): ReactElement {
     <SplitView>
       <SnippetBrowser
         header={{ title: messages.common.appName, titleIcon: <Logo size={24} /> }}
-        banners={<DraftBanner />}
+        banners={
+          <>
+            <DraftBanner />
+            <BackupReminder />
+          </>
+        }
         emptyState={<LibraryEmptyState />}
       />
     </SplitView>

@@ -3,6 +3,7 @@ import { useMessages } from '../../../../i18n/useMessages';
 import { colors } from '../../../../shared/theme/tokens';
 import { BarButton } from '../../../../shared/ui/BarButton';
 import { BottomBar } from '../../../../shared/ui/BottomBar';
+import { useExportSnippets } from '../../../backup/hooks/useExport';
 import { useBulkActions } from '../../hooks/useBulkActions';
 
 interface SelectionBarProps {
@@ -15,6 +16,7 @@ interface SelectionBarProps {
 export function SelectionBar({ selectedIds, collectionId, onCompleted }: SelectionBarProps): ReactElement {
   const { common, selection } = useMessages();
   const actions = useBulkActions(selectedIds, onCompleted);
+  const exportSnippets = useExportSnippets();
   const isEmpty = selectedIds.size === 0;
 
   return (
@@ -43,6 +45,12 @@ export function SelectionBar({ selectedIds, collectionId, onCompleted }: Selecti
         onPress={actions.chooseTag}
       />
       <BarButton icon="star" label={selection.favorite} disabled={isEmpty} onPress={actions.toggleFavorites} />
+      <BarButton
+        icon="upload"
+        label={selection.export}
+        disabled={isEmpty}
+        onPress={() => exportSnippets([...selectedIds])}
+      />
       <BarButton
         icon="delete"
         label={common.delete}
