@@ -14,10 +14,12 @@ export const countSchema = z
 
 export const flagSchema = z.union([z.boolean(), z.literal([0, 1]).transform(Boolean), z.stringbool()]);
 
-const dateTextSchema = z
-  .string()
-  .regex(DATE_PREFIX)
-  .transform(text => parseISO(text.replace(SPACE_BEFORE_OFFSET, '')).getTime());
+function parseDateText(text: string): number {
+  // SnippetsLab writes the hour after midnight as 24, on the same date.
+  return parseISO(text.replace(SPACE_BEFORE_OFFSET, '').replace(' 24:', ' 00:')).getTime();
+}
+
+const dateTextSchema = z.string().trim().regex(DATE_PREFIX).transform(parseDateText);
 
 /** Milliseconds since the epoch, from a number, ISO 8601 text, or text such as `2020-05-24 21:01:04 -0300`. */
 export const timestampSchema = z

@@ -5,7 +5,7 @@ import { parseJson } from '../parseJson';
 import type { EntryReader } from '../readItem';
 import { convertRaycastText } from '../templates/convertRaycastText';
 import { createEntryReaders } from './externalSnippet';
-import { findLanguageInFileName } from './findLanguageInFileName';
+import { findLanguageInName } from './findLanguageInName';
 
 function isSnippetEntry(entry: unknown): boolean {
   return isObject(entry) && 'name' in entry && 'text' in entry;
@@ -16,7 +16,7 @@ export function parseRaycastFile(file: TextFile): EntryReader[] {
   if (!Array.isArray(entries) || (entries.length > 0 && !entries.some(isSnippetEntry))) {
     throw createShapeError('raycast');
   }
-  const language = findLanguageInFileName(file.name);
+  const language = findLanguageInName(file.name);
   return createEntryReaders(entries, 'name', fields => ({
     title: getText(fields, 'name'),
     // A keyword usually has punctuation that a tag does not allow.

@@ -1,17 +1,19 @@
 import { getNodeValue, type Node } from 'jsonc-parser/lib/esm/main.js';
 import { z } from 'zod';
+import { truncateText } from '../../domain/codePoints';
+import { MAX_TITLE_LENGTH, validateTag } from '../../domain/validation';
 import { textSchema } from '../fieldSchemas';
 import { createShapeError } from '../fileProblem';
 import type { RepairListener } from '../importNotice';
 import type { TextFile } from '../importSource';
-import { type Fields, getText, parseOptionalFields } from '../parseFields';
+import { type Fields, getText, isObject, parseOptionalFields } from '../parseFields';
 import { parseJsoncTree } from '../parseJson';
 import { type EntryReader, ItemFailedError } from '../readItem';
 import { convertVsCodeBody } from '../templates/convertVsCodeBody';
 import { createEntryReaders, type ExternalSnippet } from './externalSnippet';
-import { findLanguageInFileName } from './findLanguageInFileName';
+import { findLanguageInName } from './findLanguageInName';
 
-// Files converted from Atom group their snippets under a selector such as ".source.go".
+// Files converted from Atom or TextMate have a selector such as ".source.go" as a group name or scope.
 const SCOPE_SELECTOR = /^\.?(source|text)\./;
 
 const stringListSchema = z.union([z.array(textSchema), textSchema.transform(text => [text])]);
@@ -33,13 +35,28 @@ function listObjectProperties(objectNode: Node): ObjectProperty[] {
   );
 }
 
-/** An object that is not a snippet is a group of snippets. */
+/** An object that holds objects and has no text as its body is a group of snippets. */
 function listEntries(root: Node): Fields[] {
-  return listObjectProperties(root).flatMap(({ key, node, fields }) =>
-    'body' in fields || 'prefix' in fields
+  return listObjectProperties(root).flatMap(({ key, node, fields }) => {
+    const members = 'body' in fields && !isObject(fields.body) ? [] : listObjectProperties(node);
+    return members.length === 0
       ? [{ ...fields, title: key, groupName: '' }]
-      : listObjectProperties(node).map(member => ({ ...member.fields, title: member.key, groupName: key })),
+      : members.map(member => ({ ...member.fields, title: member.key, groupName: key }));
+  });
+}
+
+function findScopeLanguage(scopeList: string): string | null {
+  const firstScope = scopeList.split(',')[0].trim();
+  return SCOPE_SELECTOR.test(firstScope) ? findLanguageInName(firstScope) : firstScope || null;
+}
+
+/** A prefix such as `<c` would mean something else with its punctuation removed, so it is not repaired. */
+function selectValidTags(prefixes: string[], onRepair: RepairListener): string[] {
+  const invalidPrefixes = prefixes.filter(prefix => prefix.trim() !== '' && validateTag(prefix) !== null);
+  invalidPrefixes.forEach(prefix =>
+    onRepair({ code: 'tagDropped', params: { tag: truncateText(prefix, MAX_TITLE_LENGTH) } }),
   );
+  return prefixes.filter(prefix => validateTag(prefix) === null);
 }
 
 function convertEntry(fields: Fields, fileLanguage: string | null, onRepair: RepairListener): ExternalSnippet {
@@ -49,12 +66,11 @@ function convertEntry(fields: Fields, fileLanguage: string | null, onRepair: Rep
   }
   const { prefix, description, scope } = parseOptionalFields(metadataSchema, fields, onRepair);
   const groupName = getText(fields, 'groupName');
-  const firstScope = scope?.[0]?.split(',')[0].trim();
-  const language = firstScope || (fileLanguage ?? findLanguageInFileName(groupName));
+  const language = findScopeLanguage(scope?.[0] ?? '') ?? fileLanguage ?? findLanguageInName(groupName);
   return {
     title: getText(fields, 'title'),
     description: description?.join('\n'),
-    tags: prefix,
+    tags: selectValidTags(prefix ?? [], onRepair),
     folderPath: SCOPE_SELECTOR.test(groupName) ? [] : [groupName],
     fragments: [{ ...convertVsCodeBody(bodyLines.join('\n')), language }],
   };
@@ -70,6 +86,6 @@ export function parseVsCodeFile(file: TextFile): EntryReader[] {
   if (root.children?.length && !entries.some(entry => 'body' in entry)) {
     throw createShapeError('vscode');
   }
-  const fileLanguage = findLanguageInFileName(file.name);
+  const fileLanguage = findLanguageInName(file.name);
   return createEntryReaders(entries, 'title', (fields, onRepair) => convertEntry(fields, fileLanguage, onRepair));
 }

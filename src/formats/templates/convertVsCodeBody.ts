@@ -12,6 +12,9 @@ import {
 import { applyTransform } from './vsCodeTransform';
 
 const FINAL_TABSTOP = 0;
+// What each adds to `expandedLength`, which bounds the markers and patterns that one body can expand to.
+const MARKER_COST = 40;
+const TRANSFORM_COST = 2_000;
 
 // Without a value, VS Code inserts nothing for one of its own variables, and the name for any other.
 const EDITOR_VARIABLES = new Set(
@@ -57,6 +60,7 @@ function expandMarker(marker: Marker, ancestors: Marker[], expansion: Expansion)
   const parts = expandNodes(definition.children, [...ancestors, definition], expansion);
   const defaultText = parts.map(getDefaultText).join('');
   if (transform) {
+    expansion.expandedLength += TRANSFORM_COST;
     const transformedText = applyTransform(transform, defaultText);
     return [createField(id, transformedText ?? defaultText, 'transformOmitted')];
   }
@@ -70,7 +74,7 @@ function expandMarker(marker: Marker, ancestors: Marker[], expansion: Expansion)
 function expandNodes(nodes: BodyNode[], ancestors: Marker[], expansion: Expansion): TemplatePart[] {
   assertWithinDepth(ancestors.length);
   return nodes.flatMap(node => {
-    expansion.expandedLength += typeof node === 'string' ? node.length : 1;
+    expansion.expandedLength += typeof node === 'string' ? node.length : MARKER_COST;
     assertWithinExpansionLimit(expansion.expandedLength);
     return typeof node === 'string' ? node : expandMarker(node, ancestors, expansion);
   });

@@ -26,8 +26,8 @@ function assertWithinLimit(byteCount: number, maxByteCount: number): void {
   }
 }
 
-async function decodeFile(
-  fileSystem: FileSystem,
+export async function decodeFile(
+  fileSystem: Pick<FileSystem, 'readBytes'>,
   path: string,
   byteCount: number,
   onProgress: FractionListener,
@@ -46,7 +46,7 @@ async function decodeFile(
 
 /** Rejects with `FileRefusedError` unless the document is readable UTF-8 text of at most `maxByteCount` bytes. */
 export async function readDocumentText(
-  { documentPicker, fileSystem }: Omit<ImportServices, 'repository'>,
+  { documentPicker, fileSystem }: ImportServices,
   pickedDocument: PickedDocument,
   maxByteCount: number,
   onProgress: FractionListener,
