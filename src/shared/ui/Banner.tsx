@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { colors, CONTENT_PADDING, spacing } from '../theme/tokens';
 import { Card } from './Card';
@@ -11,15 +11,16 @@ interface BannerProps {
   iconColor?: string;
   title: string;
   message?: string;
+  style?: ViewStyle;
   /** Text buttons or icon buttons. They move under the text when the row is too narrow. */
   children: ReactNode;
 }
 
 /** A notice above a screen's list. */
-export function Banner({ icon, iconColor, title, message, children }: BannerProps): ReactElement {
+export function Banner({ icon, iconColor, title, message, style, children }: BannerProps): ReactElement {
   const { gutter } = useWindowLayout();
   return (
-    <Card style={[styles.banner, { marginHorizontal: gutter }]}>
+    <Card style={[styles.banner, { marginHorizontal: gutter }, style]}>
       <View accessible style={styles.content}>
         <Icon name={icon} size={20} color={iconColor} />
         <View style={styles.labels}>

@@ -5,6 +5,7 @@ import { colors } from '../../theme/tokens';
 import { VirtualList } from '../VirtualList';
 import { CODE_PADDING, CodeLine, type CodeLineContent, getLineWidth } from './CodeLine';
 import { getMaxColumnCount } from './displayLine';
+import { PressableLine } from './PressableLine';
 
 // iOS draws each Text as one bitmap, and leaves it blank past a size limit. These two bound its width and height.
 const MAX_UNWRAPPED_LINE_WIDTH = 4_000;
@@ -22,6 +23,8 @@ interface CodeListProps {
   /** The line that is in view at first. */
   focusedLineIndex?: number;
   bottomInset?: number;
+  /** For unwrapped lines without a gutter. `offset` is within the line. */
+  onPressLine?: (lineIndex: number, offset: number) => void;
 }
 
 function measureLines(lines: CodeLineContent[]): { gutterColumnCount: number; columnCount: number } {
@@ -39,6 +42,7 @@ export const CodeList = memo(function CodeListView({
   maxHeight,
   focusedLineIndex = 0,
   bottomInset = 0,
+  onPressLine,
 }: CodeListProps): ReactElement {
   const font = useCodeFont();
   const [wrappedHeight, setWrappedHeight] = useState(0);
@@ -51,6 +55,25 @@ export const CodeList = memo(function CodeListView({
   const unwrappedHeight = lines.length * font.lineHeight + 2 * CODE_PADDING;
   const contentHeight = isWrapped ? Math.max(wrappedHeight, unwrappedHeight) : unwrappedHeight;
   const size = maxHeight === undefined ? styles.fill : { height: Math.min(contentHeight, maxHeight) };
+
+  function renderLine(content: CodeLineContent, lineIndex: number): ReactElement {
+    const line = (
+      <CodeLine
+        {...content}
+        font={font}
+        gutterColumnCount={gutterColumnCount}
+        maxColumnCount={maxColumnCount}
+        isWrapped={isWrapped}
+      />
+    );
+    return onPressLine ? (
+      <PressableLine tokens={content.tokens} onPress={offset => onPressLine(lineIndex, offset)}>
+        {line}
+      </PressableLine>
+    ) : (
+      line
+    );
+  }
 
   return (
     <View style={[styles.container, size]}>
@@ -68,15 +91,7 @@ export const CodeList = memo(function CodeListView({
           alwaysBounceVertical={false}
           contentContainerStyle={{ paddingTop: CODE_PADDING, paddingBottom: CODE_PADDING + bottomInset }}
           onContentSizeChange={(_width, height) => setWrappedHeight(isWrapped ? height : 0)}
-          renderItem={({ item }) => (
-            <CodeLine
-              {...item}
-              font={font}
-              gutterColumnCount={gutterColumnCount}
-              maxColumnCount={maxColumnCount}
-              isWrapped={isWrapped}
-            />
-          )}
+          renderItem={({ item, index }) => renderLine(item, index)}
         />
       </ScrollView>
     </View>

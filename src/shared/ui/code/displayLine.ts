@@ -79,6 +79,22 @@ export function buildDisplayLine(tokens: Token[], maxColumnCount: number, marked
   return line;
 }
 
+/** Returns the offset in the line's text whose displayed position is nearest to `column`, which may be fractional. */
+export function findOffsetAtColumn(tokens: Token[], column: number): number {
+  const lineText = tokens.map(token => token.text).join('');
+  let offset = 0;
+  let startColumn = 0;
+  for (const character of lineText.replace(/\r$/, '')) {
+    const width = countColumns(expandTabs(character, startColumn));
+    if (startColumn + width / 2 > column) {
+      break;
+    }
+    offset += character.length;
+    startColumn += width;
+  }
+  return offset;
+}
+
 /** An upper bound for the width of the longest line of `code`, in columns. */
 export function getMaxColumnCount(code: string): number {
   const lines = code.replaceAll('\t', ' '.repeat(TAB_WIDTH)).replace(WIDE_CHARACTER, '  ').split('\n');
