@@ -34,3 +34,8 @@ export async function createSnippet(page: Page, { title, code, language, descrip
     await getButton(page, 'Back').click();
   }
 }
+
+/** Waits until a draft with this title is stored. The Library, which is hidden under the editor, then names it. */
+export async function waitForDraft(page: Page, title: string) {
+  await expect(page.getByText(title, { exact: true })).toBeAttached();
+}

@@ -10,6 +10,7 @@ export const cacheKeys = {
   startup: ['startup'],
   settings: ['settings'],
   dataOperation: ['dataOperation'],
+  editorContent: (snippetId: string | null) => ['editorContent', snippetId],
   library: LIBRARY,
   snippets: SNIPPETS,
   snippet: (snippetId: string) => [...SNIPPETS, 'detail', snippetId],

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { ImportSourcesScreen } from '../../features/backup/screens/ImportSourcesScreen';
 import { AddSnippetsScreen } from '../../features/collections/screens/AddSnippetsScreen';
 import { CollectionDetailScreen } from '../../features/collections/screens/CollectionDetailScreen';
+import { EditorScreen } from '../../features/editor/screens/EditorScreen';
+import { HistoryScreen } from '../../features/history/screens/HistoryScreen';
 import { LicensesScreen } from '../../features/settings/screens/LicensesScreen';
 import { FullScreenCodeScreen } from '../../features/snippets/screens/FullScreenCodeScreen';
 import { SnippetDetailScreen } from '../../features/snippets/screens/SnippetDetailScreen';
@@ -17,9 +19,12 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const NAVIGATION_THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
 export function StackNavigator(): ReactElement {
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const isMotionReduced = useReducedMotion();
+  const animation = isMotionReduced ? 'none' : 'default';
   // iOS 26 swipes back from anywhere by default, which conflicts with scrolling code sideways.
   const screenOptions = { animation, fullScreenGestureEnabled: false, headerShown: false } as const;
+  // The editor is a card, because a native modal would cover the sheets and dialogs.
+  const editorOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom' } as const;
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
@@ -27,6 +32,8 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SnippetDetail" component={SnippetDetailScreen} />
         <Stack.Screen name="FullScreenCode" component={FullScreenCodeScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={editorOptions} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="CollectionDetail" component={CollectionDetailScreen} />
         <Stack.Screen name="AddSnippets" component={AddSnippetsScreen} />
         <Stack.Screen name="Taxonomy" component={TaxonomyScreen} />

@@ -3,6 +3,8 @@ import { backup } from './backup';
 import { collections } from './collections';
 import { common } from './common';
 import { dates } from './dates';
+import { editor } from './editor';
+import { history } from './history';
 import { importProblems } from './importProblems';
 import { importSources } from './importSources';
 import { library } from './library';
@@ -20,6 +22,8 @@ export const zh: Messages = {
   collections,
   common,
   dates,
+  editor,
+  history,
   importProblems,
   importSources,
   library,

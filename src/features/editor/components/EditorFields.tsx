@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import { useMessages } from '../../../i18n/useMessages';
+import { CodeField } from './fields/CodeField';
+import { FormTextField } from './fields/FormTextField';
+import { GroupingFields } from './fields/GroupingFields';
+import { TagsField } from './fields/TagsField';
+
+interface EditorFieldsProps {
+  onExpandCode: () => void;
+}
+
+export const EditorFields = memo(function EditorFieldsView({ onExpandCode }: EditorFieldsProps): ReactElement {
+  const { editor } = useMessages();
+  return (
+    <>
+      <FormTextField
+        name="title"
+        label={editor.title}
+        placeholder={editor.titlePlaceholder}
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <CodeField onExpand={onExpandCode} />
+      <FormTextField
+        name="description"
+        label={editor.description}
+        placeholder={editor.descriptionPlaceholder}
+        multiline
+      />
+      <TagsField />
+      <GroupingFields />
+    </>
+  );
+});

@@ -1,0 +1,48 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import { AppState } from 'react-native';
+import { useMessages } from '../../../i18n/useMessages';
+import { cacheKeys } from '../../../shared/cacheKeys';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useToast } from '../../../shared/ui/toast/ToastProvider';
+import { createDraftWriter, type DraftWriter } from '../form/createDraftWriter';
+import { useEditorForm } from './useEditorForm';
+
+/** Stores the form as a draft shortly after each change, when the app leaves the foreground, and on unmount. */
+export function useDraftWriter(snippetId: string | null, isDraftRestored: boolean): DraftWriter {
+  const { drafts } = useServices().repository;
+  const queryClient = useQueryClient();
+  const { draftFailed } = useMessages().editor;
+  const { showToast } = useToast();
+  const { getValues, subscribe } = useEditorForm();
+  const isDirty = useRef(false);
+
+  const draftWriter = useMemo(() => {
+    // A mutation would start asynchronously. A direct call enters the database's queue at once, ahead of a later Save.
+    async function writeDraft(): Promise<void> {
+      const hasUnsavedChanges = isDraftRestored || isDirty.current;
+      await (hasUnsavedChanges ? drafts.saveDraft(snippetId, getValues()) : drafts.deleteDraft(snippetId));
+      await queryClient.invalidateQueries({ queryKey: cacheKeys.drafts });
+    }
+    return createDraftWriter(writeDraft, () => showToast({ message: draftFailed, isError: true }));
+  }, [draftFailed, drafts, getValues, isDraftRestored, queryClient, showToast, snippetId]);
+
+  useEffect(() => {
+    const unsubscribeFromForm = subscribe({
+      formState: { values: true, isDirty: true },
+      callback: formState => {
+        isDirty.current = formState.isDirty ?? isDirty.current;
+        draftWriter.scheduleWrite();
+      },
+    });
+    const appStateSubscription = AppState.addEventListener('change', draftWriter.flushWrite);
+
+    return () => {
+      unsubscribeFromForm();
+      appStateSubscription.remove();
+      draftWriter.flushWrite();
+    };
+  }, [draftWriter, subscribe]);
+
+  return draftWriter;
+}

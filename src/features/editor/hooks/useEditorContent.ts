@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { DraftContent, Snippet } from '../../../domain/snippet';
+import { cacheKeys } from '../../../shared/cacheKeys';
+import { useServices } from '../../../shared/hooks/useServices';
+
+interface EditorContent {
+  snippet: Snippet | null;
+  draft: DraftContent | null;
+}
+
+/** Reads what the editor starts from. Library writes do not invalidate it, so they never reset the form. */
+export function useEditorContent(snippetId: string | null): UseQueryResult<EditorContent> {
+  const { repository } = useServices();
+  return useQuery({
+    queryKey: cacheKeys.editorContent(snippetId),
+    queryFn: async () => ({
+      snippet: snippetId === null ? null : await repository.snippets.getSnippet(snippetId),
+      draft: await repository.drafts.getDraft(snippetId),
+    }),
+  });
+}

@@ -1,0 +1,51 @@
+import type { TextRange } from '../../../domain/search';
+import { createCaret } from './caret';
+import { type CodeState, commitEdit, recordEdit } from './codeState';
+import { getIndentation } from './indentation';
+import { detectLineBreak, toCodeRange, toInputText } from './inputText';
+import { revertSmartPunctuation } from './smartPunctuation';
+import { createEdit, findEdit, getInsertionEnd, type TextEdit } from './textEdit';
+
+function correctTypedText(code: string, edit: TextEdit, hasSmartPunctuation: boolean): string {
+  if (edit.insertedText === '\n') {
+    return detectLineBreak(code) + getIndentation(code, edit.start);
+  }
+  return hasSmartPunctuation ? revertSmartPunctuation(code, edit) : edit.insertedText;
+}
+
+/** Handles the input's change event, which carries its whole text. */
+export function applyTextChange(state: CodeState, newText: string, hasSmartPunctuation: boolean): CodeState {
+  if (newText === state.inputText) {
+    return state;
+  }
+  const inputEdit = findEdit(state.inputText, newText, state.inputSelection);
+  const inputRange = { start: inputEdit.start, end: inputEdit.start + inputEdit.removedText.length };
+  const edit = createEdit(state.code, toCodeRange(state.code, inputRange), inputEdit.insertedText);
+  const correctedEdit = { ...edit, insertedText: correctTypedText(state.code, edit, hasSmartPunctuation) };
+  const caretOffset = getInsertionEnd(inputEdit);
+
+  if (toInputText(correctedEdit.insertedText) !== inputEdit.insertedText) {
+    return { ...commitEdit(state, correctedEdit), staleCaretOffset: caretOffset };
+  }
+  // After a deletion the selection event has the caret. Forward Delete sends none, since its caret does not move.
+  const isDeletion = inputEdit.insertedText === '';
+  return {
+    ...recordEdit(state, correctedEdit),
+    inputSelection: createCaret(isDeletion ? Math.min(state.inputSelection.start, caretOffset) : caretOffset),
+    isSelectionControlled: false,
+    staleCaretOffset: null,
+  };
+}
+
+/** Handles the input's selection event, which follows the change event of the same keystroke. */
+export function applySelectionChange(state: CodeState, { start, end }: TextRange): CodeState {
+  if (start === state.staleCaretOffset && end === start) {
+    return { ...state, staleCaretOffset: null };
+  }
+  if (!state.isSelectionControlled && start === state.inputSelection.start && end === state.inputSelection.end) {
+    return state;
+  }
+  const { length } = state.inputText;
+  const inputSelection = { start: Math.min(start, length), end: Math.min(end, length) };
+  return { ...state, inputSelection, isSelectionControlled: false, staleCaretOffset: null };
+}
