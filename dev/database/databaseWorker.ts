@@ -55,6 +55,8 @@ async function serveDatabase(): Promise<void> {
     return;
   }
   await waitUntilReleased(await navigator.storage.getDirectory(), AbortSignal.timeout(RELEASE_TIMEOUT_MS));
+  // The library warns that its other OPFS VFS, which is not used here, needs cross-origin isolation.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   const sqlite = await initializeSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs({ name: POOL_NAME });
   const connection = new pool.OpfsSAHPoolDb('/library.sqlite');

@@ -1,5 +1,5 @@
 import type { Database, SqlValue } from '../../src/data/database';
-import { createQueuedDatabase } from './createQueuedDatabase';
+import { createQueuedDatabase } from '../../src/platform/createQueuedDatabase';
 import type { StatementRequest, WorkerResponse } from './workerMessages';
 
 export class DatabaseInUseError extends Error {

@@ -1,5 +1,5 @@
 import type { Database } from '../../src/data/database';
-import { createQueuedDatabase } from './createQueuedDatabase';
+import { createQueuedDatabase } from '../../src/platform/createQueuedDatabase';
 import { executeWasmStatement } from './executeWasmStatement';
 
 /** Opens an empty in-memory database for a Node script. Jest uses `createFakeDatabase`. */

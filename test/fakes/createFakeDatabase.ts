@@ -1,7 +1,7 @@
 import type { Database as Connection, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { createQueuedDatabase } from '../../dev/database/createQueuedDatabase';
 import { executeWasmStatement } from '../../dev/database/executeWasmStatement';
 import type { Database } from '../../src/data/database';
+import { createQueuedDatabase } from '../../src/platform/createQueuedDatabase';
 
 /** Defined by test/environment.js. */
 declare function openSqliteConnection(): { sqlite: Sqlite3Static; connection: Connection };
