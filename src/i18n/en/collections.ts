@@ -17,7 +17,7 @@ export const collections = {
   created: 'Collection created',
   deleted: 'Collection deleted',
   noSnippetsTitle: 'This collection is empty',
-  noSnippetsMessage: 'Add snippets from your library, or write a new one.',
+  noSnippetsMessage: 'Add saved snippets, or write a new one.',
   addSnippets: 'Add snippets',
   addCount: (count: number) => (count === 0 ? 'Select snippets to add' : `Add ${formatCount(count, 'snippet')}`),
   added: (count: number) => `${formatCount(count, 'snippet')} added`,

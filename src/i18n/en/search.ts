@@ -3,9 +3,10 @@ import { formatCount } from './formatCount';
 export const search = {
   placeholder: 'Search snippets',
   resultCount: (count: number) => formatCount(count, 'result'),
+  resultCountFor: (count: number, query: string) => `${formatCount(count, 'result')} for ${query}`,
   matchedFields: { title: 'in title', description: 'in description', code: 'in code' },
   matchedTagsLabel: (count: number): string => (count === 1 ? 'tag' : 'tags'),
-  noMatchMessage: 'Every word has to match. Try fewer or shorter words.',
+  noMatchMessage: 'Check the spelling, or try fewer words.',
   noFilterMatchTitle: 'Nothing matches these filters.',
   noFilterMatchMessage: 'Clear the filters to search your whole library.',
   clearFilters: 'Clear filters',
@@ -14,7 +15,7 @@ export const search = {
   recentlyCopied: 'Recently copied',
   mostUsedTags: 'Most used tags',
   emptyTitle: 'Find any snippet',
-  emptyMessage: 'Search titles, code, descriptions, tags and languages. Snippets you copy will show up here.',
+  emptyMessage: 'Search titles, code, descriptions, tags and languages. Recent copies show up here.',
   activeFilter: (filterName: string, values: string[]) => `${filterName}: ${values.join(', ')}`,
   filters: {
     languages: { title: 'Language', find: 'Find a language', empty: 'Your library has no snippets yet.' },

@@ -4,9 +4,10 @@ import type { Messages } from '../messages';
 export const search: Messages['search'] = {
   placeholder: '搜索片段',
   resultCount: count => `${formatNumber(count)} 个结果`,
+  resultCountFor: (count, query) => `“${query}”有 ${formatNumber(count)} 个结果`,
   matchedFields: { title: '标题匹配', description: '描述匹配', code: '代码匹配' },
   matchedTagsLabel: () => '标签',
-  noMatchMessage: '每个关键词都需要匹配，试试更少或更短的关键词。',
+  noMatchMessage: '请检查拼写，或减少关键词。',
   noFilterMatchTitle: '没有符合筛选条件的片段。',
   noFilterMatchMessage: '清除筛选即可搜索整个片段库。',
   clearFilters: '清除筛选',

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { SearchFilters, SearchResult } from '../../../../domain/search';
+import type { Messages } from '../../../../i18n/messages';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
@@ -23,6 +24,11 @@ interface ResultListProps {
   renderEmptyState: (response: SearchResponse) => ReactElement;
 }
 
+/** Includes the query, so that a new query with the same count is announced too. */
+function formatAnnouncement({ query, totalCount }: SearchResponse, { search }: Messages): string {
+  return query === '' ? search.resultCount(totalCount) : search.resultCountFor(totalCount, query);
+}
+
 /** Runs a search and lists its results, with the loading and error states. */
 export function ResultList({
   query,
@@ -35,8 +41,7 @@ export function ResultList({
   const { gutter } = useWindowLayout();
   const search = useSnippetSearch(query, filters);
   const { response } = search;
-  const countLabel = response && messages.search.resultCount(response.totalCount);
-  useAnnouncement(countLabel);
+  useAnnouncement(response && formatAnnouncement(response, messages));
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useScrollToTop(listRef);
@@ -51,7 +56,7 @@ export function ResultList({
   const header = (
     <View style={[styles.header, { paddingLeft: gutter }]}>
       <Text variant="caption" color={colors.mutedForeground} style={styles.count}>
-        {countLabel}
+        {messages.search.resultCount(response.totalCount)}
       </Text>
       {headerAction}
     </View>
