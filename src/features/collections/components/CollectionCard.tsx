@@ -30,6 +30,8 @@ export function CollectionCard({ collection, onPress, onLongPress }: CollectionC
           accessibilityActions={[{ name: 'longpress', label: messages.collections.actions }]}
           onAccessibilityAction={onLongPress}
           onPress={onPress}
+          // The gesture opens the menu. This handler only stops the release from counting as a press.
+          onLongPress={() => undefined}
           style={styles.content}
           pressedStyle={styles.pressed}
         >
