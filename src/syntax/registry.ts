@@ -1,4 +1,5 @@
 import * as languages from './languages';
+import { plaintext } from './languages/plaintext';
 import type { Grammar, LanguageDefinition, LanguageInfo } from './types';
 
 export type LanguageKey = keyof typeof languages;
@@ -23,13 +24,11 @@ function listNames(language: Language): string[] {
 /** An unknown `languageKey` is its own display name, with the color of plain text. */
 export function getLanguage(languageKey: string): LanguageInfo {
   const language = LANGUAGES_BY_KEY.get(languageKey);
-  return language
-    ? toLanguageInfo(language)
-    : { key: languageKey, name: languageKey, color: languages.plaintext.color };
+  return language ? toLanguageInfo(language) : { key: languageKey, name: languageKey, color: plaintext.color };
 }
 
 export function getGrammar(languageKey: string): Grammar {
-  return (LANGUAGES_BY_KEY.get(languageKey) ?? languages.plaintext).grammar;
+  return (LANGUAGES_BY_KEY.get(languageKey) ?? plaintext).grammar;
 }
 
 export function findLanguage(nameOrAlias: string): Language | undefined {

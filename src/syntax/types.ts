@@ -20,7 +20,10 @@ export interface Token {
 export type CaptureType = TokenType | { language: string } | { languageGroup: number };
 
 export interface Rule {
-  /** Literal text, or a sticky regular expression. Only a rule with `push` or `pop` may match empty text. */
+  /**
+   * Literal text, or a sticky regular expression. Only a rule with `push` or `pop` may match empty text.
+   * Write `(?:\S|\s)*?` for `[^]*?`: Hermes first runs a lazy one-character loop to the end of the input.
+   */
   pattern: string | RegExp;
   /** The characters at which a regular expression is tried. Default: all but whitespace. */
   triggers?: string;

@@ -109,6 +109,11 @@ describe('language definitions', () => {
     expect(values.filter((value, index) => values.indexOf(value) !== index)).toEqual([]);
   });
 
+  it('use no unbounded lazy loop over one character, which is quadratic on Hermes', () => {
+    const patterns = LANGUAGES.flatMap(({ grammar }) => listReachableRules(grammar)).map(rule => rule.pattern);
+    expect(patterns.filter(pattern => /(?:[.\]]|\\\w)[*+]\?/.test(String(pattern)))).toEqual([]);
+  });
+
   it('use only sticky regular expressions in rules', () => {
     const patterns = LANGUAGES.flatMap(({ grammar }) => listReachableRules(grammar)).map(rule => rule.pattern);
     expect(patterns.filter(pattern => typeof pattern !== 'string' && !pattern.sticky)).toEqual([]);

@@ -20,7 +20,7 @@ export const cpp: LanguageDefinition<'cpp'> = {
       pascalCaseCallType: 'function',
     },
     rules: [
-      { triggers: 'RLuU', pattern: /(?:u8|[LuU])?R"([^\s()\\]{0,16})\([^]*?(?:\)\1"|$)/y, type: 'string' },
+      { triggers: 'RLuU', pattern: /(?:u8|[LuU])?R"([^\s()\\]{0,16})\((?:\S|\s)*?(?:\)\1"|$)/y, type: 'string' },
       ...C_RULES,
     ],
   },

@@ -29,7 +29,7 @@ export const csharp: LanguageDefinition<'csharp'> = {
     rules: [
       SLASH_COMMENT,
       BLOCK_COMMENT,
-      { triggers: '$"', pattern: /\${0,3}("{3,8})[^]*?(?:\1|$)/y, type: 'string' },
+      { triggers: '$"', pattern: /\${0,3}("{3,8})(?:\S|\s)*?(?:\1|$)/y, type: 'string' },
       createStringRule('$"', { closer: '"', rules: INTERPOLATIONS }),
       createStringRule('@"', { ...VERBATIM, rules: [DOUBLED_QUOTE] }),
       createStringRule('$@"', { ...VERBATIM, rules: [DOUBLED_QUOTE, ...INTERPOLATIONS] }),

@@ -20,7 +20,7 @@ export const dart: LanguageDefinition<'dart'> = {
     rules: [
       SLASH_COMMENT,
       NESTED_BLOCK_COMMENT,
-      { triggers: 'r', pattern: /r(?:("""|''')[^]*?(?:\1|$)|"[^"\n]*"?|'[^'\n]*'?)/y, type: 'string' },
+      { triggers: 'r', pattern: /r(?:("""|''')(?:\S|\s)*?(?:\1|$)|"[^"\n]*"?|'[^'\n]*'?)/y, type: 'string' },
       createStringRule('"""', { isMultiline: true, rules: DOLLAR_INTERPOLATIONS }),
       createStringRule("'''", { isMultiline: true, rules: DOLLAR_INTERPOLATIONS }),
       createStringRule('"', { rules: DOLLAR_INTERPOLATIONS }),

@@ -19,7 +19,11 @@ export const elixir: LanguageDefinition<'elixir'> = {
     identifierCharacters: '?!',
     rules: [
       HASH_COMMENT,
-      { triggers: '@', pattern: /@(?:module|type)?doc (?:(?:~[sS])?"""[^]*?(?:"""|$)|".*|false)/y, type: 'comment' },
+      {
+        triggers: '@',
+        pattern: /@(?:module|type)?doc (?:(?:~[sS])?"""(?:\S|\s)*?(?:"""|$)|".*|false)/y,
+        type: 'comment',
+      },
       createStringRule('"""', INTERPOLATED),
       createStringRule('"', INTERPOLATED),
       SINGLE_QUOTED_STRING,

@@ -21,7 +21,7 @@ export const hcl: LanguageDefinition<'hcl'> = {
       SLASH_COMMENT,
       BLOCK_COMMENT,
       createStringRule('"', { rules: [{ pattern: '$${', type: 'string' }, DOLLAR_BRACE_INTERPOLATION] }),
-      { triggers: '<', pattern: /<<-?(\w{1,64})(?=\r?\n)[^]*?(?:\n[ \t]*\1(?!.)|$)/y, type: 'string' },
+      { triggers: '<', pattern: /<<-?(\w{1,64})(?=\r?\n)(?:\S|\s)*?(?:\n[ \t]*\1(?!.)|$)/y, type: 'string' },
       NUMBER,
       BRACES,
       { triggers: LETTERS, precededBy: '\n{,', pattern: /[\w-]+(?= *=(?![=>]))/y, type: 'key' },

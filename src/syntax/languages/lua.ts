@@ -16,9 +16,9 @@ export const lua: LanguageDefinition<'lua'> = {
     },
     rules: [
       SHEBANG,
-      { triggers: '-', pattern: /--\[(={0,16})\[[^]*?(?:\]\1\]|$)/y, type: 'comment' },
+      { triggers: '-', pattern: /--\[(={0,16})\[(?:\S|\s)*?(?:\]\1\]|$)/y, type: 'comment' },
       DASH_COMMENT,
-      { triggers: '[', pattern: /\[(={0,16})\[[^]*?(?:\]\1\]|$)/y, type: 'string' },
+      { triggers: '[', pattern: /\[(={0,16})\[(?:\S|\s)*?(?:\]\1\]|$)/y, type: 'string' },
       DOUBLE_QUOTED_STRING,
       SINGLE_QUOTED_STRING,
       NUMBER,

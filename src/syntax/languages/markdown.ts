@@ -15,12 +15,12 @@ export const markdown: LanguageDefinition<'markdown'> = {
       {
         triggers: '`~',
         precededBy: '\n',
-        pattern: /(`{3,8}(?!.*`)|~{3,8})( ?[\w+#-]*)(.*)([^]*?)(\n[ \t]*\1[`~]*(?![ \t]*\S)|$)/y,
+        pattern: /(`{3,8}(?!.*`)|~{3,8})( ?[\w+#-]*)(.*)((?:\S|\s)*?)(\n[ \t]*\1[`~]*(?![ \t]*\S)|$)/y,
         type: ['punctuation', 'type', 'plain', { languageGroup: 2 }, 'punctuation'],
       },
       {
         triggers: '-',
-        pattern: /^(---\r?\n)([^]*?\n)(---)/y,
+        pattern: /^(---\r?\n)((?:\S|\s)*?\n)(---)/y,
         type: ['punctuation', { language: 'yaml' }, 'punctuation'],
       },
       { triggers: '#', precededBy: '\n', pattern: /#{1,6} .*/y, type: 'key' },

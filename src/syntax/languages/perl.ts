@@ -21,7 +21,7 @@ export const perl: LanguageDefinition<'perl'> = {
     rules: [
       HASH_COMMENT,
       // Documentation (POD).
-      { triggers: '=', pattern: /(?<![^\n])=[a-z][^]*?(?:\n=cut|$)/y, type: 'comment' },
+      { triggers: '=', pattern: /(?<![^\n])=[a-z](?:\S|\s)*?(?:\n=cut|$)/y, type: 'comment' },
       VARIABLE,
       // Hashes, last indexes and punctuation variables: %name, $#list, $".
       { triggers: '%$', pattern: /%[a-z_]\w*|\$#\w*|\$["'`/@!&]/iy, type: 'plain' },

@@ -41,7 +41,7 @@ export const php: LanguageDefinition<'php'> = {
       // A closing tag also ends a line comment.
       { triggers: '/#', pattern: /(?:\/\/|#)[^?\n]*(?:\?(?!>)[^?\n]*)*/y, type: 'comment' },
       BLOCK_COMMENT,
-      { triggers: '<', pattern: /<<< ?['"]?(\w{1,64})[^]*?(?:\n[ \t]*\1\b|$)/y, type: 'string' },
+      { triggers: '<', pattern: /<<< ?['"]?(\w{1,64})(?:\S|\s)*?(?:\n[ \t]*\1\b|$)/y, type: 'string' },
       createStringRule('"', INTERPOLATED),
       createStringRule("'", { isMultiline: true }),
       DOLLAR_VARIABLE,

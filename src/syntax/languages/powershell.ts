@@ -23,7 +23,7 @@ export const powershell: LanguageDefinition<'powershell'> = {
       pascalCaseCallType: 'function',
     },
     rules: [
-      { triggers: '<', pattern: /<#[^]*?(?:#>|$)/y, type: 'comment' },
+      { triggers: '<', pattern: /<#(?:\S|\s)*?(?:#>|$)/y, type: 'comment' },
       HASH_COMMENT,
       createStringRule('@"', { ...EXPANDABLE, closer: '\n"@' }),
       createStringRule("@'", { ...VERBATIM, closer: "\n'@" }),

@@ -19,7 +19,7 @@ export const r: LanguageDefinition<'r'> = {
     identifierCharacters: '.',
     rules: [
       HASH_COMMENT,
-      { triggers: 'rR', pattern: /[rR](["'])(-{0,16})[([{][^]*?(?:[)\]}]\2\1|$)/y, type: 'string' },
+      { triggers: 'rR', pattern: /[rR](["'])(-{0,16})[([{](?:\S|\s)*?(?:[)\]}]\2\1|$)/y, type: 'string' },
       createStringRule('"', { isMultiline: true }),
       createStringRule("'", { isMultiline: true }),
       BACKTICK_IDENTIFIER,

@@ -27,7 +27,7 @@ export const ruby: LanguageDefinition<'ruby'> = {
     identifierCharacters: '?!',
     rules: [
       HASH_COMMENT,
-      { triggers: '=', pattern: /(?<![^\n])=begin[^]*?(?:\n=end|$)/y, type: 'comment' },
+      { triggers: '=', pattern: /(?<![^\n])=begin(?:\S|\s)*?(?:\n=end|$)/y, type: 'comment' },
       createHeredocRule(/(<<[-~]?['"]?)([A-Z_]\w{0,63}\b)/, 'ruby'),
       createStringRule('"', { isMultiline: true, rules: [HASH_BRACE_INTERPOLATION] }),
       createStringRule('`', { rules: [HASH_BRACE_INTERPOLATION] }),
@@ -37,7 +37,7 @@ export const ruby: LanguageDefinition<'ruby'> = {
       { ...createNestedRule('(', ')', 'string', LITERAL_RULES), triggers: '%', pattern: /(?<![\w)])%[qwirsx]?\(/iy },
       { ...createNestedRule('[', ']', 'string', LITERAL_RULES), triggers: '%', pattern: /%[qwirsx]?\[/iy },
       { ...createNestedRule('{', '}', 'string', LITERAL_RULES), triggers: '%', pattern: /%[qwirsx]?\{/iy },
-      { triggers: '%', pattern: /%[qwirsx]([|!/"'])[^]*?(?:\1|$)/iy, type: 'string' },
+      { triggers: '%', pattern: /%[qwirsx]([|!/"'])(?:\S|\s)*?(?:\1|$)/iy, type: 'string' },
       SYMBOL,
       SYMBOL_KEY,
       { triggers: '@$', pattern: /@@?\w+|\$(?:\w+|[!-~])/y, type: 'type' },

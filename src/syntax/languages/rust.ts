@@ -19,7 +19,7 @@ export const rust: LanguageDefinition<'rust'> = {
     rules: [
       SLASH_COMMENT,
       NESTED_BLOCK_COMMENT,
-      { triggers: 'bcr', pattern: /[bc]?r(#{0,16})"[^]*?(?:"\1|$)|[bc](?=["'])/y, type: 'string' },
+      { triggers: 'bcr', pattern: /[bc]?r(#{0,16})"(?:\S|\s)*?(?:"\1|$)|[bc](?=["'])/y, type: 'string' },
       createStringRule('"', { isMultiline: true }),
       CHARACTER_LITERAL,
       // A lifetime or a loop label.

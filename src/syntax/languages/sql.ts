@@ -10,18 +10,19 @@ export const sql: LanguageDefinition<'sql'> = {
   extensions: ['sql', 'ddl', 'psql'],
   grammar: {
     vocabulary: {
-      keywords: `add after all alter analyze and any array as asc auto_increment autoincrement before begin between by
-        call cascade case check close collate column comment commit concurrently conflict constraint create cross
-        current current_date current_timestamp cursor database declare default definer delete delimiter desc
-        distinct do drop each else elsif end engine escape except exception exec execute exists explain extension
-        false fetch filter first following for foreign from full function go grant group having identified identity
-        if ignore ilike immutable in index inner insert intersect into is join key language lateral left like limit
-        lock loop matched materialized merge natural next not nothing null nulls of off offset on only open or order
-        out outer over owner partition perform pragma preceding primary privileges procedure raise recursive
-        references rename replace restrict return returning returns revoke right rollback row rows schema security
-        select sequence set show stable strict table tables temporary then to top transaction trigger true
-        truncate type unbounded union unique update use user using vacuum values view volatile when where while window
-        with without`,
+      keywords: `add after all alter analyze and any array as asc auto_increment autoincrement before begin between
+        by call cascade case check close clustered collate column comment commit concurrently conflict connect
+        constraint continue create cross current current_date current_timestamp cursor database declare default
+        definer delete delimiter desc disable distinct do drop each else elsif enable end engine escape except
+        exception exec execute exists exit explain extension false fetch filter first following for foreign from
+        full function go grant group having identified identity if ignore ilike immutable in increment index inner
+        insert intersect into is join key language lateral left like limit load lock loop matched materialized merge
+        natural next no nocount nonclustered not nothing null nulls of off offset on only open option or order out
+        outer output over owner partition perform policy pragma preceding primary privileges proc procedure raise
+        recursive references rename replace restrict return returning returns revoke right rollback row rows schema
+        security select sequence set show sql stable statement strict table tables tablespace temporary then to top
+        transaction trigger true truncate type unbounded union unique update use user using vacuum values view
+        volatile when where while window with without`,
       types: `bigint bigserial binary bit blob bool boolean bytea char character date datetime decimal double enum
         float int integer interval json jsonb longtext mediumint number numeric nvarchar precision real serial
         smallint text time timestamp timestamptz tinyint unsigned uuid varchar varchar2 varying zone`,

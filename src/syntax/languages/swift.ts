@@ -32,7 +32,7 @@ export const swift: LanguageDefinition<'swift'> = {
       SHEBANG,
       SLASH_COMMENT,
       NESTED_BLOCK_COMMENT,
-      { triggers: '#', pattern: /(#{1,8})"[^]*?(?:"\1|$)/y, type: 'string' },
+      { triggers: '#', pattern: /(#{1,8})"(?:\S|\s)*?(?:"\1|$)/y, type: 'string' },
       createStringRule('"""', { isMultiline: true, rules: [INTERPOLATION] }),
       createStringRule('"', { rules: [INTERPOLATION] }),
       BACKTICK_IDENTIFIER,

@@ -7,7 +7,7 @@ export const PLAIN_WORDS: Vocabulary = { callType: 'plain', pascalCaseType: 'pla
 export const LINE_END: Rule = { pattern: '\n', type: 'plain', pop: true };
 
 export const SLASH_COMMENT: Rule = { triggers: '/', pattern: /\/\/.*/y, type: 'comment' };
-export const BLOCK_COMMENT: Rule = { triggers: '/', pattern: /\/\*[^]*?(?:\*\/|$)/y, type: 'comment' };
+export const BLOCK_COMMENT: Rule = { triggers: '/', pattern: /\/\*[^*]*(?:\*(?!\/)[^*]*)*(?:\*\/)?/y, type: 'comment' };
 export const NESTED_BLOCK_COMMENT = createNestedRule('/*', '*/', 'comment');
 export const HASH_COMMENT: Rule = { triggers: '#', pattern: /#.*/y, type: 'comment' };
 /** A "#" that follows other text directly, as in a URL, starts no comment. */

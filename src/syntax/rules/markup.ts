@@ -1,18 +1,18 @@
 import type { Grammar, Rule } from '../types';
 import { createStringRule } from './strings';
 
-export const MARKUP_COMMENT: Rule = { triggers: '<', pattern: /<!--[^]*?(?:-->|$)/y, type: 'comment' };
+export const MARKUP_COMMENT: Rule = { triggers: '<', pattern: /<!--(?:\S|\s)*?(?:-->|$)/y, type: 'comment' };
 
 /** The opening tag is scanned as XML, because as HTML it would match these rules again. */
 export const SCRIPT_AND_STYLE_ELEMENTS: Rule[] = [
   {
     triggers: '<',
-    pattern: /(<script(?:\s[^<>]*)?>)([^]*?)(?=<\/script|$)/iy,
+    pattern: /(<script(?:\s[^<>]*)?>)((?:\S|\s)*?)(?=<\/script|$)/iy,
     type: [{ language: 'xml' }, { language: 'javascript' }],
   },
   {
     triggers: '<',
-    pattern: /(<style(?:\s[^<>]*)?>)([^]*?)(?=<\/style|$)/iy,
+    pattern: /(<style(?:\s[^<>]*)?>)((?:\S|\s)*?)(?=<\/style|$)/iy,
     type: [{ language: 'xml' }, { language: 'css' }],
   },
 ];
@@ -41,7 +41,7 @@ export function createMarkupRules(templateRules: Rule[] = []): Rule[] {
       push: attributes,
     },
     MARKUP_COMMENT,
-    { triggers: '<', pattern: /<!\[CDATA\[[^]*?(?:\]\]>|$)/y, type: 'string' },
+    { triggers: '<', pattern: /<!\[CDATA\[(?:\S|\s)*?(?:\]\]>|$)/y, type: 'string' },
     { triggers: '&', pattern: /&#?\w+;/y, type: 'type' },
   ];
 }

@@ -49,7 +49,7 @@ export const REGEX_LITERAL: Rule = {
 };
 
 // Groups 3 to 5: the delimiter's closing quote, the rest of that line, and the body through the delimiter.
-const HEREDOC_REST = '([\'"]?)(.{0,160})(?=\\r?\\n)([^]*?(?:\\n[ \\t]*\\2(?!.)|$))';
+const HEREDOC_REST = '([\'"]?)(.{0,160})(?=\\r?\\n)((?:\\S|\\s)*?(?:\\n[ \\t]*\\2(?!.)|$))';
 
 /** `opener` has two groups: the operator with an opening quote, and the delimiter. The rest of its line is code. */
 export function createHeredocRule(opener: RegExp, language: string): Rule {
