@@ -1,9 +1,9 @@
 import { EMPTY_SEARCH_FILTERS } from '../../src/domain/search';
 import { buildSnippetInput } from '../fakes/buildSnippetInput';
 
-export const WHOLE_LIBRARY = { collectionId: null, favoritesOnly: false };
+const WHOLE_LIBRARY = { collectionId: null, favoritesOnly: false };
 
-export function buildSnippetRecord(overrides = {}) {
+function buildSnippetRecord(overrides = {}) {
   return {
     id: 'record',
     title: 'Greeting',

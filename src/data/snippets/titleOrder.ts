@@ -1,7 +1,7 @@
 import type { StatementExecutor } from '../database';
 import { BOUND_IDS, executeForIds } from '../statements';
 
-export interface TitleEntry {
+interface TitleEntry {
   rowId: number;
   id: string;
   title: string;

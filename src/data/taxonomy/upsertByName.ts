@@ -9,7 +9,7 @@ import type { SqlValue, StatementExecutor } from '../database';
 import { executeForRows } from '../statements';
 
 /** Ids by `normalizeTag(name)` for tags, and by `getNameKey(name)` for categories and collections. */
-export type IdsByName = Map<string, string>;
+type IdsByName = Map<string, string>;
 
 /** Pairs each distinct key with the first record that has it. */
 function listDistinctRecords<Item extends NameRecord>(
