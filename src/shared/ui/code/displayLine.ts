@@ -85,7 +85,7 @@ export function findOffsetAtColumn(tokens: Token[], column: number): number {
   let offset = 0;
   let startColumn = 0;
   for (const character of lineText.replace(/\r$/, '')) {
-    const width = countColumns(expandTabs(character, startColumn));
+    const width = character.match(WIDE_CHARACTER) ? 2 : expandTabs(character, startColumn).length;
     if (startColumn + width / 2 > column) {
       break;
     }
