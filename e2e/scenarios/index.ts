@@ -1,5 +1,8 @@
 import { backupScenarios } from './backupScenarios';
 import { collectionScenarios } from './collectionScenarios';
+import { contentScenarios } from './contentScenarios';
+import { editorScenarios } from './editorScenarios';
+import { historyScenarios } from './historyScenarios';
 import { libraryScenarios } from './libraryScenarios';
 import type { Scenario } from './scenario';
 import { searchScenarios } from './searchScenarios';
@@ -10,9 +13,12 @@ import { taxonomyScenarios } from './taxonomyScenarios';
 export const SCENARIOS: Record<string, Scenario> = {
   ...backupScenarios,
   ...collectionScenarios,
+  ...editorScenarios,
+  ...historyScenarios,
   ...libraryScenarios,
   ...searchScenarios,
   ...settingsScenarios,
   ...snippetScenarios,
+  ...contentScenarios,
   ...taxonomyScenarios,
 };

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { CodeField } from './fields/CodeField';
 import { FormTextField } from './fields/FormTextField';
@@ -26,9 +27,14 @@ export const EditorFields = memo(function EditorFieldsView({ onExpandCode }: Edi
         label={editor.description}
         placeholder={editor.descriptionPlaceholder}
         multiline
+        style={styles.description}
       />
       <TagsField />
       <GroupingFields />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  description: { minHeight: 64 },
 });

@@ -19,14 +19,14 @@ export function CodeInput({ autoFocus }: { autoFocus?: boolean }): ReactElement 
   const { isEditing, isEmpty, setHasFocus, updateState } = useCodeEditor();
   const { inputText, inputSelection, isSelectionControlled } = useCodeState();
   const inputRef = useRef<NativeTextInput>(null);
-  const controlledSelection = isEditing && isSelectionControlled ? inputSelection : undefined;
+  const controlledSelection = isSelectionControlled ? inputSelection : undefined;
 
   // Focusing after the selection is set makes the input scroll to the caret.
   useEffect(() => {
-    if (controlledSelection) {
+    if (isEditing && controlledSelection) {
       inputRef.current?.focus();
     }
-  }, [controlledSelection]);
+  }, [controlledSelection, isEditing]);
 
   return (
     <View style={styles.container}>

@@ -22,6 +22,8 @@ const DEFAULT_ROW_COUNT = 7;
 const MAX_WINDOW_HEIGHT_RATIO = 0.42;
 /** The height of the label, the toolbar, the hint and the gaps around the field. */
 const SURROUNDING_HEIGHT = 130;
+/** Above a phone's keyboard in landscape there is room for the input only. */
+const MIN_HEIGHT_WITH_HINT = 200;
 
 /** The input grows with its text, as far as the whole field fits above the keyboard. */
 function SizedCodeInput(): ReactElement {
@@ -48,7 +50,9 @@ export function CodeField({ onExpand }: { onExpand: () => void }): ReactElement 
   const { control } = useEditorForm();
   const error = useFormState({ control, name: 'code' }).errors.code?.message;
   const { isEditing } = useCodeEditor();
+  const viewport = useFormViewport();
   const boxStyle = useInputBoxStyle(isEditing, error !== undefined);
+  const isHintVisible = error === undefined && viewport.height >= MIN_HEIGHT_WITH_HINT;
 
   return (
     <ScrollTarget name="code" isFocused={isEditing}>
@@ -57,7 +61,7 @@ export function CodeField({ onExpand }: { onExpand: () => void }): ReactElement 
           <CodeToolbar onExpand={onExpand} />
           <SizedCodeInput />
         </Card>
-        {error === undefined && (
+        {isHintVisible && (
           <Text variant="caption" color={colors.mutedForeground} style={styles.hint}>
             {editor.placeholderHint}
           </Text>

@@ -6,6 +6,7 @@ import { useRequiredContext } from '../../../../shared/hooks/useRequiredContext'
 import { spacing } from '../../../../shared/theme/tokens';
 import { ScrollContent } from '../../../../shared/ui/ScrollContent';
 import { getRevealOffset } from '../../form/getRevealOffset';
+import { useCodeEditor } from '../../hooks/useCodeEditor';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 /** The gap between fields, which is also the padding above the first one. */
@@ -29,7 +30,9 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   const columnRef = useRef<View>(null);
   const scrollOffset = useRef(0);
   const [layoutHeight, setLayoutHeight] = useState(Infinity);
-  const height = layoutHeight - useBottomInset();
+  const bottomInset = useBottomInset();
+  // While the code is being edited, the key row holds the inset.
+  const height = layoutHeight - (useCodeEditor().isEditing ? 0 : bottomInset);
 
   const viewport = useMemo<FormViewport>(() => {
     function revealField(field: View): void {

@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, enterText, pressBackButton, pressButton, pressControl } from '../../support/renderApp';
+import { openNewSnippet, openStoredSnippet, pasteText, readSnippets, sendInputEvent } from './editorActions';
+
+const SHELL_SCRIPT = '#!/bin/bash\nls';
+
+function getInputText() {
+  return screen.getByLabelText('Code').props.value;
+}
+
+describe('input', () => {
+  it('highlights the code while the input is not focused', async () => {
+    await pasteText(await openNewSnippet(), '#!/usr/bin/env python\npass');
+
+    expect(screen.getByText('pass', { includeHiddenElements: true })).toHaveStyle({ color: '#ff7b72' });
+  });
+
+  it('keeps the ASCII quote when iOS curls it', async () => {
+    await openStoredSnippet({ code: 'a = ' });
+
+    await enterText('Code', 'a = “');
+
+    expect(getInputText()).toBe('a = "');
+  });
+
+  it('re-renders only the code field on a keystroke', async () => {
+    await openStoredSnippet({ code: 'a', tags: ['regex'] });
+    await sendInputEvent('Code', 'focus');
+    await enterText('Code', 'ab');
+    const propsByElement = new Map(screen.getAllByLabelText(/./).map(element => [element, element.props]));
+
+    await enterText('Code', 'abc');
+
+    const renderedElements = screen.getAllByLabelText(/./).filter(item => item.props !== propsByElement.get(item));
+    expect(renderedElements.map(element => element.props['aria-label'])).toEqual(['Code']);
+  });
+});
+
+describe('key row', () => {
+  it('inserts a symbol at the caret, and moves the caret past it', async () => {
+    await openStoredSnippet({ code: 'ab' });
+    await sendInputEvent('Code', 'focus');
+    await sendInputEvent('Code', 'selectionChange', { selection: { start: 1, end: 1 } });
+
+    await pressButton('{');
+
+    expect(screen.getByLabelText('Code').props).toMatchObject({ value: 'a{b', selection: { start: 2, end: 2 } });
+  });
+
+  it('leaves the selection to the input while the user types', async () => {
+    await openStoredSnippet({ code: 'a' });
+    await sendInputEvent('Code', 'focus');
+    await pressButton('{');
+
+    await enterText('Code', 'a{b');
+
+    expect(screen.getByLabelText('Code').props.selection).toBeUndefined();
+  });
+
+  it('disables Undo in a newly opened snippet', async () => {
+    await openStoredSnippet();
+
+    await sendInputEvent('Code', 'focus');
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  it('disappears when the input loses the focus', async () => {
+    await openNewSnippet();
+    await sendInputEvent('Code', 'focus');
+
+    await sendInputEvent('Code', 'blur');
+
+    expect(screen.queryByLabelText('Code keys')).toBeNull();
+  });
+});
+
+describe('full screen', () => {
+  it('shows the line and column of the caret', async () => {
+    await openStoredSnippet({ code: 'one\r\ntwo\r\n' });
+    await pressButton('Full screen');
+
+    await sendInputEvent('Code', 'selectionChange', { selection: { start: 6, end: 6 } });
+
+    expect(screen.getByText('Ln 2, Col 3')).toBeOnTheScreen();
+  });
+
+  it('shares the undo history with the inline input', async () => {
+    await openStoredSnippet({ code: 'a' });
+    await enterText('Code', 'a + b');
+    await pressButton('Full screen');
+
+    await pressButton('Undo');
+
+    expect(getInputText()).toBe('a');
+  });
+
+  it('returns to the form on Android Back, with every unsaved value', async () => {
+    const services = await openNewSnippet();
+    await enterText('Title', 'Typed title');
+    await enterText('Tags', 'one,two');
+    await pressButton('Full screen');
+    await enterText('Code', 'typed code');
+
+    await pressBackButton(services);
+
+    await pressButton('Save');
+    const expected = { title: 'Typed title', code: 'typed code', tags: ['one', 'two'] };
+    expect(await readSnippets(services)).toMatchObject([expected]);
+  });
+});
+
+describe('paste', () => {
+  it('does not read the clipboard until Paste is pressed', async () => {
+    const { clipboard } = await openNewSnippet();
+
+    await sendInputEvent('Code', 'focus');
+
+    expect(clipboard.readText).not.toHaveBeenCalled();
+  });
+
+  it.each(['a\r\nb\r\n', 'build:\n\tmake all  \n', '“a” — b\rc'])('saves %j byte for byte', async code => {
+    const services = await openNewSnippet();
+    await enterText('Title', 'Pasted');
+    await pasteText(services, code);
+
+    await pressButton('Save');
+
+    expect(await readSnippets(services)).toMatchObject([{ code }]);
+  });
+
+  it('reports 200,001 characters at once, without truncating them', async () => {
+    await pasteText(await openNewSnippet(), 'a'.repeat(200_001));
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The code has 200,001 characters. The limit is 200,000.');
+    expect(getInputText()).toHaveLength(200_001);
+  });
+
+  it('inserts at the caret of a focused input', async () => {
+    const services = await openStoredSnippet({ code: 'ad' });
+    await sendInputEvent('Code', 'focus');
+    await sendInputEvent('Code', 'selectionChange', { selection: { start: 1, end: 1 } });
+
+    await pasteText(services, 'bc');
+
+    expect(getInputText()).toBe('abcd');
+  });
+
+  it.each([
+    ['Add to the end', 'old\nnew'],
+    ['Replace the code', 'new'],
+    ['Close', 'old'],
+  ])('asks first when there is code but no caret, and applies "%s"', async (choice, expected) => {
+    await pasteText(await openStoredSnippet({ code: 'old' }), 'new');
+
+    await pressButton(choice);
+
+    expect(getInputText()).toBe(expected);
+  });
+
+  it('says so when the clipboard has no text', async () => {
+    await pasteText(await openNewSnippet(), '');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('There is no text to paste.');
+  });
+
+  it('shows an error when the clipboard call throws', async () => {
+    const { clipboard } = await openNewSnippet();
+    clipboard.readText.mockRejectedValueOnce(new Error('clipboard unavailable'));
+
+    await pressButton('Paste');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t paste. Try again.');
+  });
+});
+
+describe('language', () => {
+  it.each([
+    [SHELL_SCRIPT, 'Language: Bash, detected'],
+    ['buy milk', 'Language: Plain text'],
+  ])('labels %j with "%s" after a pause in typing', async (code, expected) => {
+    await openNewSnippet();
+    await sendInputEvent('Code', 'focus');
+    await enterText('Code', code);
+
+    await advanceTime(300);
+
+    expect(screen.getByRole('button', { name: expected })).toBeOnTheScreen();
+  });
+
+  it('saves the detected language without waiting for the pause', async () => {
+    const services = await openNewSnippet();
+    await enterText('Title', 'List');
+    await sendInputEvent('Code', 'focus');
+    await enterText('Code', SHELL_SCRIPT);
+
+    await pressButton('Save');
+
+    expect(await readSnippets(services)).toMatchObject([{ language: 'bash' }]);
+  });
+
+  it('stops detecting once the user chooses a language', async () => {
+    const services = await openNewSnippet();
+    await pressButton('Language: Plain text');
+    await pressControl('radio', 'Plain text');
+
+    await pasteText(services, SHELL_SCRIPT);
+
+    expect(screen.getByRole('button', { name: 'Language: Plain text' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['sh', 'Bash'],
+    ['c++', 'C++'],
+    ['c#', 'C#'],
+    ['js', 'JavaScript'],
+    ['yml', 'YAML'],
+  ])('answers the query %s with %s first', async (query, expected) => {
+    await openNewSnippet();
+    await pressButton('Language: Plain text');
+
+    await enterText('Find a language', query);
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(expected);
+  });
+});
