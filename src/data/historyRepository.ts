@@ -5,7 +5,7 @@ import type { RepositoryContext } from './repositoryContext';
 import { readStoredSnippet } from './snippets/readStoredSnippets';
 import { replaceSnippets } from './snippets/writeStoredSnippets';
 import { executeForSnippet } from './statements';
-import { vacuumAfterDeletion } from './vacuum';
+import { runSecureDeletion } from './vacuum';
 
 async function readRowId(transaction: StatementExecutor, snippetId: string): Promise<number> {
   const sql = 'SELECT row_id AS rowId FROM snippet WHERE id = ?1';
@@ -39,12 +39,10 @@ export function createHistoryRepository({ database, titleOrder }: RepositoryCont
         }
       }),
 
-    clearHistory: async snippetId => {
-      await database.runTransaction(async transaction => {
+    clearHistory: snippetId =>
+      runSecureDeletion(database, async transaction => {
         const rowId = await readRowId(transaction, snippetId);
         await transaction.executeStatement('DELETE FROM snippet_version WHERE snippet_row_id = ?', [rowId]);
-      });
-      await vacuumAfterDeletion(database);
-    },
+      }),
   };
 }

@@ -175,6 +175,8 @@ export interface LibraryRepository {
   ): Promise<Result>;
   /** Also resets the settings. */
   deleteAllData(): Promise<void>;
+  /** Rewrites the database file if a deletion may have left fragments of text in it. The time grows with the file. */
+  runPendingVacuum(): Promise<void>;
 }
 
 /** Each write is one transaction, and rejects with `ValidationError` for invalid input. */

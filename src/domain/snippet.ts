@@ -2,13 +2,14 @@ import type { Category } from './category';
 import type { Collection } from './collection';
 
 export const PREVIEW_LINE_COUNT = 6;
+export const MAX_PREVIEW_LINE_LENGTH = 160;
 
 /** The fields that a card shows. Reading them never loads the code. */
 export interface SnippetSummary {
   id: string;
   title: string;
   language: string;
-  /** The first `PREVIEW_LINE_COUNT` lines of the code, each cut to a bounded length. */
+  /** The first `PREVIEW_LINE_COUNT` lines of the code, each cut to `MAX_PREVIEW_LINE_LENGTH`. */
   previewCode: string;
   /** Tag names, in the order in which the user entered them. */
   tags: string[];

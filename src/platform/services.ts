@@ -43,7 +43,7 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves an empty array when the user cancels. */
   pickDocuments(options: { allowMultiple: boolean }): Promise<PickedDocument[]>;
-  /** Resolves the path of a copy that `FileSystem` can read. */
+  /** Resolves the path of a copy that `FileSystem` can read. It works once per document: iOS moves the file. */
   copyToCache(pickedDocument: PickedDocument): Promise<string>;
   /** Opens the system save dialog. Resolves 'saved' only after the file is written, and rejects when that fails. */
   saveFile(file: LocalFile): Promise<'saved' | 'canceled'>;

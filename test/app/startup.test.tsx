@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AppState, Text } from 'react-native';
 import { CrashBoundary } from '../../src/app/CrashBoundary';
-import { createTestServices, pressButton, renderApp } from '../support/renderApp';
+import { createTestServices, flushUpdates, pressButton, renderApp } from '../support/renderApp';
 
 async function renderAppWithOpenFailure() {
   const services = await createTestServices();
@@ -38,6 +38,17 @@ it('deletes the cached files of the previous launch', async () => {
   await renderApp(services);
 
   expect(services.fileSystem.clearCache).toHaveBeenCalledTimes(1);
+});
+
+it('runs a pending VACUUM when the app goes to the background', async () => {
+  const services = await createTestServices();
+  await services.database.executeStatement('UPDATE settings SET deletions_since_vacuum = 1');
+  await renderApp(services);
+
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+  await flushUpdates();
+
+  expect(services.database.statements).toContain('VACUUM');
 });
 
 it('renders a crashed tree again on Retry', () => {

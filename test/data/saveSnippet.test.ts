@@ -63,7 +63,7 @@ describe('createSnippet', () => {
 
   it.each([
     ['a preview of the first 6 lines', { code: '1\n2\n3\n4\n5\n6\n7' }, { previewCode: '1\n2\n3\n4\n5\n6' }],
-    ['a bounded preview of a long line', { code: 'a'.repeat(200_000) }, { previewCode: `${'a'.repeat(160)}…` }],
+    ['a bounded preview of a long line', { code: 'a'.repeat(200_000) }, { previewCode: 'a'.repeat(160) }],
     ['distinct lowercase tags', { tags: ['C++', 'c++', '配置', 'हिंदी'] }, { tags: ['c++', '配置', 'हिंदी'] }],
     ['an unknown language key as written', { language: 'Fortran77' }, { language: 'Fortran77' }],
     ['no category for an unknown id', { categoryId: 'missing' }, { category: null }],

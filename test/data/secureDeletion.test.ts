@@ -73,7 +73,7 @@ describe('with marked text in every table', () => {
   });
 });
 
-it('erases the stale copies that moving rows between pages leaves behind', async () => {
+async function deleteSnippetsAfterRowMoves() {
   // With this seed, secure_delete alone leaves a stale copy.
   const edits = fc.sample(fc.tuple(fc.nat(99), fc.nat(100)), { seed: 3, numRuns: 300, unbiased: true });
   for (const [updatedAt, [index, tokenCount]] of edits.entries()) {
@@ -83,8 +83,38 @@ it('erases the stale copies that moving rows between pages leaves behind', async
   }
 
   await repository.snippets.deleteSnippets(Array.from({ length: 25 }, (_item, index) => String(index * 4)));
+}
+
+it('erases the stale copies that moving rows between pages leaves behind', async () => {
+  await deleteSnippetsAfterRowMoves();
 
   expect(listMarkersInFile()).not.toContain('secret_deleted_');
+});
+
+describe('after a deletion from a file of over 1 MB', () => {
+  beforeEach(async () => {
+    await repository.drafts.saveDraft(null, buildDraftContent({ code: 'a'.repeat(1_100_000) }));
+    await deleteSnippetsAfterRowMoves();
+  });
+
+  it('defers VACUUM', () => {
+    expect(database.statements).not.toContain('VACUUM');
+  });
+
+  it('erases the stale copies in runPendingVacuum, also after a restart', async () => {
+    const reopenedRepository = await createFakeRepository(database);
+
+    await reopenedRepository.library.runPendingVacuum();
+
+    expect(listMarkersInFile()).not.toContain('secret_deleted_');
+  });
+
+  it('runs VACUUM only once', async () => {
+    await repository.library.runPendingVacuum();
+    await repository.library.runPendingVacuum();
+
+    expect(database.statements.filter(sql => sql === 'VACUUM')).toHaveLength(1);
+  });
 });
 
 it('releases the disk space after deleting all data', async () => {

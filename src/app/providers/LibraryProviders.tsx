@@ -5,6 +5,7 @@ import { OverlayProvider } from '../../shared/ui/overlay/OverlayProvider';
 import { ToastProvider } from '../../shared/ui/toast/ToastProvider';
 import { StartupScreen } from '../startup/StartupScreen';
 import { useStartup } from '../startup/useStartup';
+import { useBackgroundVacuum } from '../useBackgroundVacuum';
 import { SettingsProviders } from './SettingsProviders';
 
 /** Renders its children once the library is open. */
@@ -13,6 +14,7 @@ export function LibraryProviders({
   children,
 }: PropsWithChildren<{ services: PlatformServices }>): ReactElement {
   const startup = useStartup(services);
+  useBackgroundVacuum(startup.data?.repository);
 
   if (!startup.isSuccess) {
     return <StartupScreen error={startup.error} onRetry={startup.refetch} />;

@@ -3,7 +3,7 @@ import type { LibraryRepository } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { insertDefaultSettings, writeSettings } from '../settingsRepository';
 import type { TitleOrder } from '../snippets/titleOrder';
-import { vacuumAfterDeletion } from '../vacuum';
+import { runPendingVacuum, runSecureDeletion } from '../vacuum';
 import { mergeRecords } from './mergeRecords';
 import { openSnapshot } from './openSnapshot';
 import { planMerge } from './planMerge';
@@ -38,13 +38,13 @@ export function createLibraryRepository({ database, titleOrder }: RepositoryCont
     readSnapshot: (options, reader) =>
       database.runTransaction(async transaction => reader(await openSnapshot(transaction, options))),
 
-    deleteAllData: async () => {
-      await database.runTransaction(async transaction => {
+    deleteAllData: () =>
+      runSecureDeletion(database, async transaction => {
         await clearLibrary(transaction, titleOrder);
         await transaction.executeStatement('DELETE FROM settings');
         await insertDefaultSettings(transaction);
-      });
-      await vacuumAfterDeletion(database);
-    },
+      }),
+
+    runPendingVacuum: () => runPendingVacuum(database),
   };
 }

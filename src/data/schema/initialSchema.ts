@@ -105,6 +105,7 @@ export const INITIAL_SCHEMA = [
     locale TEXT NOT NULL,
     first_launch_at INTEGER NOT NULL,
     last_backup_at INTEGER,
-    reminder_dismissed_at INTEGER
+    reminder_dismissed_at INTEGER,
+    deletions_since_vacuum INTEGER NOT NULL DEFAULT 0
   )`,
 ];

@@ -3,16 +3,16 @@ import type { DeletedSnippets } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { BOUND_IDS, executeForIds } from '../statements';
 import { insertMemberships, readMemberships } from '../taxonomy/memberships';
-import { vacuumAfterDeletion } from '../vacuum';
+import { runSecureDeletion } from '../vacuum';
 import { planReadBatches, readStoredSnippets } from './readStoredSnippets';
 import { splitIntoWriteBatches, type StoredSnippet } from './storedSnippet';
 import { writeSnippets } from './writeStoredSnippets';
 
-export async function deleteSnippets(
+export function deleteSnippets(
   { database, titleOrder }: RepositoryContext,
   snippetIds: string[],
 ): Promise<DeletedSnippets> {
-  const deletedSnippets = await database.runTransaction(async transaction => {
+  return runSecureDeletion(database, async transaction => {
     const memberships = await readMemberships(transaction, snippetIds);
     const snippets: StoredSnippet[] = [];
     for (const batch of await planReadBatches(transaction, snippetIds, { includeVersions: true })) {
@@ -22,8 +22,6 @@ export async function deleteSnippets(
     await executeForIds(transaction, `DELETE FROM snippet WHERE id IN ${BOUND_IDS}`, snippetIds);
     return { snippets, memberships };
   });
-  await vacuumAfterDeletion(database);
-  return deletedSnippets;
 }
 
 async function findExistingIds(

@@ -1,13 +1,11 @@
 import { truncateText } from '../../domain/codePoints';
-import { PREVIEW_LINE_COUNT } from '../../domain/snippet';
+import { MAX_PREVIEW_LINE_LENGTH, PREVIEW_LINE_COUNT } from '../../domain/snippet';
 import { MAX_VERSION_COUNT } from '../../domain/validation';
 import type { SqlValue, StatementExecutor } from '../database';
 import { writeSearchColumns } from '../search/searchColumns';
 import { BOUND_ROW_IDS, executeForIds, executeForRows } from '../statements';
 import type { StoredSnippet } from './storedSnippet';
 import type { TitleOrder } from './titleOrder';
-
-const MAX_PREVIEW_LINE_LENGTH = 160;
 
 const SNIPPET_COLUMNS = [
   'title',
@@ -51,7 +49,7 @@ function buildTagInsert(valuesClause: string): string {
 function buildPreviewCode(code: string): string {
   return code
     .split('\n', PREVIEW_LINE_COUNT)
-    .map(line => (line.length > MAX_PREVIEW_LINE_LENGTH ? `${truncateText(line, MAX_PREVIEW_LINE_LENGTH)}…` : line))
+    .map(line => truncateText(line, MAX_PREVIEW_LINE_LENGTH))
     .join('\n');
 }
 
