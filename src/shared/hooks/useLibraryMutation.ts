@@ -31,7 +31,9 @@ export function useLibraryMutation<Result, Variables = void>({
   return useMutation({
     mutationKey,
     mutationFn,
-    onSuccess: (result, variables) => {
+    onSuccess: async (result, variables) => {
+      // Invalidation alone does not restart a query's first fetch, which may have read the state before the write.
+      await Promise.all(staleKeys.map(queryKey => queryClient.cancelQueries({ queryKey })));
       staleKeys.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
       onSuccess?.(result, variables);
     },

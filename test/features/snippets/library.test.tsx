@@ -80,6 +80,12 @@ describe('card', () => {
     expect(screen.getAllByText(/^l\d$/)).toHaveLength(6);
   });
 
+  it('marks a line of 200,000 characters as cut', async () => {
+    await renderLibrary([{ code: 'x'.repeat(200_000) }]);
+
+    expect(screen.getByText('…')).toBeOnTheScreen();
+  });
+
   it('replaces the tags that do not fit with their count', async () => {
     await renderLibrary([{ tags: ['react', 'hooks', 'forms', 'state', 'web'] }]);
 
@@ -99,6 +105,20 @@ describe('card', () => {
     await pressButton('Add to favorites: Build');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t save. Check free storage and try again.');
+  });
+});
+
+describe.each(['Copy: Second', 'Add to favorites: Second'])('cost of "%s"', buttonName => {
+  it('re-renders only that card', async () => {
+    await renderLibrary([{ title: 'First' }, { title: 'Second' }, { title: 'Third' }]);
+    // A render gives the host element a new props object.
+    const getCardProps = () => screen.getAllByLabelText(/, Python$/).map(card => card.props);
+    const previousProps = getCardProps();
+
+    await pressButton(buttonName);
+
+    const newProps = getCardProps().filter(props => !previousProps.includes(props));
+    expect(newProps.map(props => props.accessibilityLabel)).toEqual(['Second, Python']);
   });
 });
 

@@ -4,14 +4,14 @@ import type { Snippet } from '../../../domain/snippet';
 import type { CodeMatch } from '../../../shared/routes';
 import { colors } from '../../../shared/theme/tokens';
 import type { CodeLineContent } from '../../../shared/ui/code/CodeLine';
-import { type DisplayTokens, tokenizeForDisplay } from '../../../shared/ui/code/tokenizeForDisplay';
+import { type DisplayTokens, joinTokens, tokenizeForDisplay } from '../../../shared/ui/code/tokenizeForDisplay';
 
 interface CodeLines extends Pick<DisplayTokens, 'isHighlightSkipped'> {
   lines: CodeLineContent[];
 }
 
 function markMatch(line: CodeLineContent, searchTerms: string[]): CodeLineContent {
-  const markedRanges = findMatchRanges(line.tokens.map(token => token.text).join(''), searchTerms);
+  const markedRanges = findMatchRanges(joinTokens(line.tokens), searchTerms);
   // An edit after the search may have moved the match to another line.
   return markedRanges.length > 0 ? { ...line, markedRanges, backgroundColor: colors.matchLineBackground } : line;
 }

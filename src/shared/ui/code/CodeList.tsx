@@ -6,6 +6,7 @@ import { VirtualList } from '../VirtualList';
 import { CODE_PADDING, CodeLine, type CodeLineContent, getLineWidth } from './CodeLine';
 import { getMaxColumnCount } from './displayLine';
 import { PressableLine } from './PressableLine';
+import { joinTokens } from './tokenizeForDisplay';
 
 // iOS draws each Text as one bitmap, and leaves it blank past a size limit. These two bound its width and height.
 const MAX_UNWRAPPED_LINE_WIDTH = 4_000;
@@ -31,7 +32,7 @@ function measureLines(lines: CodeLineContent[]): { gutterColumnCount: number; co
   const gutterLength = lines.reduce((length, line) => Math.max(length, line.gutterText?.length ?? 0), 0);
   return {
     gutterColumnCount: gutterLength > 0 ? Math.max(gutterLength, MIN_GUTTER_COLUMN_COUNT) : 0,
-    columnCount: getMaxColumnCount(lines.map(line => line.tokens.map(token => token.text).join('')).join('\n')),
+    columnCount: getMaxColumnCount(lines.map(line => joinTokens(line.tokens)).join('\n')),
   };
 }
 

@@ -1,9 +1,13 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { MAX_PREVIEW_LINE_LENGTH } from '../../../domain/snippet';
 import { useCodeFont } from '../../theme/codeFont';
-import { colors } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { CODE_PADDING, CodeLine } from './CodeLine';
-import { tokenizeForDisplay } from './tokenizeForDisplay';
+import { joinTokens, tokenizeForDisplay } from './tokenizeForDisplay';
+
+/** A cut line is one unit shorter than the limit where the cut would have split a surrogate pair. */
+const MIN_CUT_LINE_LENGTH = MAX_PREVIEW_LINE_LENGTH - 1;
 
 interface CodePreviewProps {
   code: string;
@@ -31,14 +35,20 @@ export const CodePreview = memo(function CodePreviewView({
   return (
     <View style={[styles.preview, { minHeight: minLineCount * font.lineHeight + 2 * CODE_PADDING }]}>
       {lines.map((tokens, index) => (
-        <CodeLine
-          key={index}
-          tokens={tokens}
-          font={font}
-          gutterText={String(index + 1)}
-          gutterColumnCount={hasLineNumbers ? 2 : 0}
-          maxColumnCount={Math.ceil(maxWidth / font.columnWidth)}
-        />
+        <View key={index}>
+          <CodeLine
+            tokens={tokens}
+            font={font}
+            gutterText={String(index + 1)}
+            gutterColumnCount={hasLineNumbers ? 2 : 0}
+            maxColumnCount={Math.ceil(maxWidth / font.columnWidth)}
+          />
+          {joinTokens(tokens).length >= MIN_CUT_LINE_LENGTH && (
+            <Text allowFontScaling={false} style={[font.textStyle, styles.cutMark]}>
+              …
+            </Text>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -46,4 +56,11 @@ export const CodePreview = memo(function CodePreviewView({
 
 const styles = StyleSheet.create({
   preview: { paddingVertical: CODE_PADDING, backgroundColor: colors.editorBackground, overflow: 'hidden' },
+  cutMark: {
+    position: 'absolute',
+    right: 0,
+    paddingHorizontal: spacing.xs,
+    color: colors.secondaryForeground,
+    backgroundColor: colors.controlBackground,
+  },
 });

@@ -13,6 +13,10 @@ function removeFinalLineBreak(code: string): string {
   return code.endsWith('\n') ? code.slice(0, -1) : code;
 }
 
+export function joinTokens(tokens: Token[]): string {
+  return tokens.map(token => token.text).join('');
+}
+
 export function countLines(code: string): number {
   return removeFinalLineBreak(code).split('\n').length;
 }
