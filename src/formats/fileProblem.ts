@@ -34,3 +34,8 @@ export class FileRefusedError extends Error {
 export function createShapeError(source: StructuredSource): FileRefusedError {
   return new FileRefusedError({ code: 'unexpectedShape', params: { source } });
 }
+
+export function createSyntaxError(syntax: 'JSON' | 'YAML', text: string, errorOffset: number): FileRefusedError {
+  const lineNumber = text.slice(0, errorOffset).split('\n').length;
+  return new FileRefusedError({ code: 'syntaxError', params: { syntax, lineNumber } });
+}

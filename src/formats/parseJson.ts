@@ -1,5 +1,6 @@
-import { type Node, type ParseError, type ParseOptions, parseTree } from 'jsonc-parser/lib/esm/main.js';
-import { FileRefusedError } from './fileProblem';
+import { getNodeValue, type Node, type ParseError, type ParseOptions, parseTree } from 'jsonc-parser/lib/esm/main.js';
+import { createSyntaxError, FileRefusedError } from './fileProblem';
+import type { Fields } from './parseFields';
 
 // jsonc-parser is far slower than JSON.parse, so it locates an error only in the start of a large file.
 const MAX_DIAGNOSED_LENGTH = 1_000_000;
@@ -8,26 +9,28 @@ function createTruncationError(): FileRefusedError {
   return new FileRefusedError({ code: 'truncated', params: {} });
 }
 
-function createSyntaxError(text: string, { offset, length }: ParseError): FileRefusedError {
+function toRefusal(text: string, { offset, length }: ParseError): FileRefusedError {
   const isAtEnd = offset + length >= text.trimEnd().length;
   if (isAtEnd && /^\s*[[{]/.test(text) && !/^[}\]]/.test(text.charAt(offset))) {
     return createTruncationError();
   }
-  const lineNumber = text.slice(0, offset).split('\n').length;
-  return new FileRefusedError({ code: 'syntaxError', params: { syntax: 'JSON', lineNumber } });
+  return createSyntaxError('JSON', text, offset);
+}
+
+/** jsonc-parser is recursive, so hundreds of nested brackets overflow the stack on Hermes. */
+function refuseOnOverflow<Result>(parse: () => Result): Result {
+  try {
+    return parse();
+  } catch {
+    throw createTruncationError();
+  }
 }
 
 function parseTreeOrRefuse(text: string, options: ParseOptions): Node | undefined {
   const errors: ParseError[] = [];
-  let tree: Node | undefined;
-  try {
-    tree = parseTree(text, errors, options);
-  } catch {
-    // The parser is recursive, so thousands of unclosed brackets overflow the stack.
-    throw createTruncationError();
-  }
+  const tree = refuseOnOverflow(() => parseTree(text, errors, options));
   if (errors.length > 0) {
-    throw createSyntaxError(text, errors[0]);
+    throw toRefusal(text, errors[0]);
   }
   return tree;
 }
@@ -35,6 +38,10 @@ function parseTreeOrRefuse(text: string, options: ParseOptions): Node | undefine
 /** Accepts comments and trailing commas. Unlike a parsed object, the tree keeps every duplicate key. */
 export function parseJsoncTree(text: string): Node | undefined {
   return parseTreeOrRefuse(text, { allowTrailingComma: true, allowEmptyContent: true });
+}
+
+export function getJsoncFields(objectNode: Node): Fields {
+  return refuseOnOverflow(() => getNodeValue(objectNode));
 }
 
 export function parseJson(text: string): unknown {

@@ -67,7 +67,8 @@ export function readSnippetRecord(fields: Fields, onRepair: RepairListener): Sni
   const code = requireText(fields, 'code');
   assertValidItem(validateCode(code));
   return {
-    id: metadata.id || deriveId(sourceTitle, code),
+    // A title may be a file name, which one system composes and another decomposes.
+    id: metadata.id || deriveId(sourceTitle.normalize('NFC'), code),
     title,
     code,
     description,

@@ -28,6 +28,7 @@ async function collectResults() {
       getRefusal('pet', '[[snippets]]\ncommand = ls'),
       getRefusal('masscode', '---\nname: a\nname: b\n---\n'),
     ],
+    nestingProblem: getRefusal('vscode', `{"A": {"body": ${'['.repeat(1_000)}${']'.repeat(1_000)}}}`),
     decodedText: await decodeBytes(utf8fromString('\uFEFFGröße 大小 📏')),
     decodingProblem: await decodeBytes(Uint8Array.of(0x47, 0xf6, 0x65)),
     validationProblems: [validateSnippet(snippet), validateSnippet({ ...snippet, tags: ['a b'] })],

@@ -67,6 +67,10 @@ describe('a Metro bundle on Hermes', () => {
     ]);
   });
 
+  it('refuses a file whose nesting overflows the stack', () => {
+    expect(results.nestingProblem).toEqual({ code: 'truncated', params: {} });
+  });
+
   it('decodes UTF-8 and drops the byte order mark', () => {
     expect(results.decodedText).toBe('Größe 大小 📏');
   });

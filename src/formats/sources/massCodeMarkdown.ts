@@ -1,5 +1,5 @@
 import { parse, YAMLError } from 'yaml';
-import { createShapeError, FileRefusedError } from '../fileProblem';
+import { createShapeError, createSyntaxError } from '../fileProblem';
 import { type Fields, getText, isObject } from '../parseFields';
 import type { Fragment } from './externalSnippet';
 
@@ -16,10 +16,9 @@ interface Section {
 
 function parseYaml(text: string): unknown {
   try {
-    return parse(text, { logLevel: 'error' });
+    return parse(text, { logLevel: 'error', prettyErrors: false });
   } catch (error) {
-    const lineNumber = error instanceof YAMLError ? error.linePos?.[0].line : undefined;
-    throw new FileRefusedError({ code: 'syntaxError', params: { syntax: 'YAML', lineNumber: lineNumber ?? 1 } });
+    throw createSyntaxError('YAML', text, error instanceof YAMLError ? error.pos[0] : 0);
   }
 }
 

@@ -1,4 +1,4 @@
-import { getNodeValue, type Node } from 'jsonc-parser/lib/esm/main.js';
+import type { Node } from 'jsonc-parser/lib/esm/main.js';
 import { z } from 'zod';
 import { truncateText } from '../../domain/codePoints';
 import { MAX_TITLE_LENGTH, validateTag } from '../../domain/validation';
@@ -7,7 +7,7 @@ import { createShapeError } from '../fileProblem';
 import type { RepairListener } from '../importNotice';
 import type { TextFile } from '../importSource';
 import { type Fields, getText, isObject, parseOptionalFields } from '../parseFields';
-import { parseJsoncTree } from '../parseJson';
+import { getJsoncFields, parseJsoncTree } from '../parseJson';
 import { type EntryReader, ItemFailedError } from '../readItem';
 import { convertVsCodeBody } from '../templates/convertVsCodeBody';
 import { createEntryReaders, type ExternalSnippet } from './externalSnippet';
@@ -31,7 +31,7 @@ interface ObjectProperty {
 
 function listObjectProperties(objectNode: Node): ObjectProperty[] {
   return (objectNode.children ?? []).flatMap(({ children: [keyNode, node] = [] }) =>
-    node.type === 'object' ? [{ key: String(keyNode.value), node, fields: getNodeValue(node) }] : [],
+    node.type === 'object' ? [{ key: String(keyNode.value), node, fields: getJsoncFields(node) }] : [],
   );
 }
 

@@ -73,6 +73,10 @@ describe('snippets', () => {
     expect(readSnippet({ code: '\n\ta  \r\nb\r' }).snippet.code).toBe('\n\ta  \r\nb\r');
   });
 
+  it('derives one id from the composed and decomposed forms of a title', () => {
+    expect(readSnippet({ title: 'Cafe\u0301' }).snippet.id).toBe(readSnippet({ title: 'Caf\u00E9' }).snippet.id);
+  });
+
   it('derives an id from code that has an unpaired surrogate', () => {
     expect(readSnippet({ code: 'a\uD800' }).snippet.id).toMatch(/^[0-9a-f-]{36}$/);
   });
