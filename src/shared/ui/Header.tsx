@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../i18n/useMessages';
-import { colors, MAX_BAR_FONT_SCALE, spacing } from '../theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,9 +19,10 @@ export interface HeaderProps {
 
 export function Header({ title, titleIcon, onBack, leading, trailing }: HeaderProps): ReactElement {
   const messages = useMessages();
+  const sideStyle = { minWidth: leading || trailing ? ACTIONS_WIDTH : MIN_TOUCH_SIZE };
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
+      <View style={[styles.leading, sideStyle]}>
         {onBack && <IconButton icon="arrow_back_ios_new" iconSize={20} label={messages.common.back} onPress={onBack} />}
         {leading}
       </View>
@@ -39,7 +40,7 @@ export function Header({ title, titleIcon, onBack, leading, trailing }: HeaderPr
           </Text>
         )}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={[styles.trailing, sideStyle]}>{trailing}</View>
     </View>
   );
 }
@@ -52,8 +53,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.separator,
   },
-  leading: { flexDirection: 'row', minWidth: ACTIONS_WIDTH },
+  leading: { flexDirection: 'row' },
   center: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs + 2 },
-  trailing: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: ACTIONS_WIDTH },
+  trailing: { flexDirection: 'row', justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
