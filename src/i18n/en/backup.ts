@@ -38,7 +38,7 @@ export const backup = {
   },
   preview: {
     title: (count: number) => `Import ${formatCount(count, 'snippet')}?`,
-    nothingNewTitle: 'Nothing new to import',
+    nothingNewTitle: 'No new snippets',
     toAdd: 'New',
     toSkip: 'To skip',
     invalid: 'Invalid',
@@ -46,6 +46,7 @@ export const backup = {
     collections: 'Collections',
     noticeHeadings: { failed: 'Can’t be imported', skipped: 'Will be skipped', adjusted: 'Will be adjusted' },
     confirm: 'Import',
+    confirmCollections: 'Add to collections',
   },
   restore: {
     warningTitle: 'Replace your library?',

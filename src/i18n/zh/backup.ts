@@ -39,7 +39,7 @@ export const backup: Messages['backup'] = {
   },
   preview: {
     title: count => `导入 ${formatNumber(count)} 个片段？`,
-    nothingNewTitle: '没有可导入的新片段',
+    nothingNewTitle: '没有新的片段',
     toAdd: '将新增',
     toSkip: '将跳过',
     invalid: '无效',
@@ -47,6 +47,7 @@ export const backup: Messages['backup'] = {
     collections: '合集',
     noticeHeadings: { failed: '无法导入', skipped: '将跳过', adjusted: '将调整' },
     confirm: '导入',
+    confirmCollections: '加入合集',
   },
   restore: {
     warningTitle: '替换当前片段库？',

@@ -85,7 +85,19 @@ it('says that a file that was already imported has nothing new', async () => {
   documentPicker.queueDocuments(MASSCODE_FILE);
   await pressButton(/^massCode/);
 
-  expect(screen.getByRole('heading', { name: 'Nothing new to import' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'No new snippets' })).toBeOnTheScreen();
+});
+
+it('can add snippets that are already stored to the collections of a file', async () => {
+  const { documentPicker, repository } = await openPreview(/^massCode/, MASSCODE_FILE);
+  await pressButton('Import');
+  await pressButton('Done');
+  documentPicker.queueDocuments({ name: 'db.json', content: MASSCODE_FILE.content.replace('Work', 'Home') });
+  await pressButton(/^massCode/);
+
+  await pressButton('Add to collections');
+
+  expect((await repository.collections.listCollections())[0]).toMatchObject({ name: 'Home', snippetCount: 2 });
 });
 
 it('fails a binary file alone among several', async () => {

@@ -106,6 +106,23 @@ describe('font size', () => {
   });
 
   it.each([
+    ['responderRelease', 0, '17 pt'],
+    ['responderMove', 5, '13 pt'],
+    ['responderMove', 40, '19 pt'],
+    ['responderMove', 500, '24 pt'],
+  ])('handles %s at %d dp from a touch beside the native control', async (eventName, distance, expectedText) => {
+    await renderSettings();
+    const touchArea = screen.getByTestId('fontSizeTouchArea', { includeHiddenElements: true });
+    fireEvent(touchArea, 'layout', { nativeEvent: { layout: { width: 312 } } });
+
+    fireEvent(touchArea, 'responderGrant', { nativeEvent: { pageX: 200, locationX: 156 } });
+    fireEvent(touchArea, eventName, { nativeEvent: { pageX: 200 + distance } });
+    await waitForSave();
+
+    expect(getFontSizeControl()).toHaveAccessibilityValue({ text: expectedText });
+  });
+
+  it.each([
     ['increment', 13, '14 pt'],
     ['decrement', 13, '12 pt'],
     ['increment', 24, '24 pt'],

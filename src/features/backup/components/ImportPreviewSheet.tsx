@@ -43,17 +43,19 @@ export function ImportPreviewSheet({ plan, onConfirm }: ImportPreviewSheetProps)
     { label: preview.toSkip, count: skippedCount, color: colors.foreground },
     { label: preview.invalid, count: failedCount, color: colors.destructive },
   ];
-  const confirmButtons = (
-    <ConfirmButtons confirmVariant="primary" confirmLabel={preview.confirm} onConfirm={onConfirm} />
-  );
+  const hasNewSnippets = addedCount > 0;
+  // Snippets that are already stored still join the file's collections.
+  const canChangeLibrary = hasNewSnippets || plan.collections.length > 0;
+  const confirmLabel = hasNewSnippets ? preview.confirm : preview.confirmCollections;
+  const confirmButtons = <ConfirmButtons confirmVariant="primary" confirmLabel={confirmLabel} onConfirm={onConfirm} />;
 
   return (
     <ReportSheet
-      title={addedCount > 0 ? preview.title(addedCount) : preview.nothingNewTitle}
+      title={hasNewSnippets ? preview.title(addedCount) : preview.nothingNewTitle}
       fileNames={plan.fileNames}
       summary={<CountTiles tiles={tiles} />}
       entries={buildPreviewEntries(plan, messages)}
-      footer={addedCount > 0 ? confirmButtons : <DoneButton />}
+      footer={canChangeLibrary ? confirmButtons : <DoneButton />}
     />
   );
 }

@@ -1,20 +1,18 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../../domain/settings';
 import { useMessages } from '../../../i18n/useMessages';
-import { useAccent } from '../../../shared/theme/accent';
 import { CodeFontSizeContext } from '../../../shared/theme/codeFont';
-import { colors, CONTENT_PADDING, MAX_FORM_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../../shared/theme/tokens';
+import { colors, CONTENT_PADDING, MAX_FORM_WIDTH, spacing } from '../../../shared/theme/tokens';
 import { CodePreview } from '../../../shared/ui/code/CodePreview';
 import { Text } from '../../../shared/ui/Text';
 import { useFontSizePreview } from '../hooks/useFontSizePreview';
+import { FontSizeSlider } from './FontSizeSlider';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function FontSizeControl(): ReactElement {
   const { settings } = useMessages();
-  const accent = useAccent();
   const { fontSize, previewFontSize, saveFontSize } = useFontSizePreview();
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -44,20 +42,7 @@ export function FontSizeControl(): ReactElement {
           <Text variant="caption" color={colors.secondaryForeground}>
             {MIN_FONT_SIZE}
           </Text>
-          <Slider
-            testID="fontSizeSlider"
-            tapToSeek
-            minimumValue={MIN_FONT_SIZE}
-            maximumValue={MAX_FONT_SIZE}
-            step={1}
-            value={fontSize}
-            minimumTrackTintColor={accent.color}
-            maximumTrackTintColor={colors.dragHandle}
-            thumbTintColor={colors.foreground}
-            onValueChange={previewFontSize}
-            onSlidingComplete={saveFontSize}
-            style={styles.slider}
-          />
+          <FontSizeSlider fontSize={fontSize} onValueChange={previewFontSize} onSlidingComplete={saveFontSize} />
           <Text variant="caption" color={colors.secondaryForeground}>
             {MAX_FONT_SIZE}
           </Text>
@@ -74,5 +59,4 @@ const styles = StyleSheet.create({
   control: { paddingHorizontal: CONTENT_PADDING, paddingTop: CONTENT_PADDING },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
 });

@@ -20,7 +20,7 @@ function splitParagraphs(licenseText: string): string[] {
     .replace(HORIZONTAL_RULE, '')
     .trim()
     .split(/\n{2,}/);
-  return paragraphs.map(paragraph => paragraph.replace(/^ +/gm, '').replace(WRAPPED_LINE, '$1 '));
+  return paragraphs.map(paragraph => paragraph.replace(/^ +| +$/gm, '').replace(WRAPPED_LINE, '$1 '));
 }
 
 export function LicensesScreen({ navigation }: StackScreenProps<'Licenses'>): ReactElement {

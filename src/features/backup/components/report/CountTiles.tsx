@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../../i18n/formatNumber';
+import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { colors, spacing } from '../../../../shared/theme/tokens';
 import { Card } from '../../../../shared/ui/Card';
 import { Text } from '../../../../shared/ui/Text';
@@ -12,12 +13,17 @@ interface CountTile {
   color: string;
 }
 
+function formatTile({ label, count }: Omit<CountTile, 'color'>): string {
+  return `${label}, ${formatNumber(count)}`;
+}
+
 /** Tiles in one row. They wrap when a count or label does not fit. */
 export function CountTiles({ tiles }: { tiles: CountTile[] }): ReactElement {
+  useAnnouncement(tiles.map(formatTile).join('. '));
   return (
     <View style={styles.row}>
       {tiles.map(({ label, count, color }) => (
-        <Card key={label} accessible role="group" aria-label={`${label}, ${formatNumber(count)}`} style={styles.tile}>
+        <Card key={label} accessible role="group" aria-label={formatTile({ label, count })} style={styles.tile}>
           <Text variant="title" color={count === 0 ? colors.mutedForeground : color}>
             {formatNumber(count)}
           </Text>
