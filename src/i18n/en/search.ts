@@ -13,6 +13,7 @@ export const search = {
   failedTitle: 'Couldn’t search',
   failedMessage: 'Showing the last results.',
   recentlyCopied: 'Recently copied',
+  noRecentCopies: 'Snippets you copy will show up here.',
   mostUsedTags: 'Most used tags',
   emptyTitle: 'Find any snippet',
   emptyMessage: 'Search titles, code, descriptions, tags and languages. Recent copies show up here.',

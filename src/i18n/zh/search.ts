@@ -14,6 +14,7 @@ export const search: Messages['search'] = {
   failedTitle: '搜索失败',
   failedMessage: '当前显示的是上一次的结果。',
   recentlyCopied: '最近复制',
+  noRecentCopies: '复制过的片段会显示在这里。',
   mostUsedTags: '常用标签',
   emptyTitle: '查找任意片段',
   emptyMessage: '可搜索标题、代码、描述、标签和语言。复制过的片段会显示在这里。',

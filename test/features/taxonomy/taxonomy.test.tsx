@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { getListedTitles } from '../../support/getListedTitles';
 import {
   createTestServices,
@@ -7,6 +8,7 @@ import {
   pressControl,
   renderApp,
   renderLibrary,
+  resizeWindow,
 } from '../../support/renderApp';
 import { seedSnippets } from '../../support/seedSnippets';
 
@@ -139,6 +141,18 @@ describe('categories', () => {
     await renameEntry('Frontend, 1 snippet', 'Browser UI');
 
     expect(getRowLabels()).toEqual(['Browser UI, 1 snippet', 'Tools, Unused']);
+  });
+
+  it('replaces the footer with an inline button when the keyboard leaves little height', async () => {
+    await renderTaxonomy('Categories');
+    await resizeWindow({ width: 844, height: 390 });
+    await pressButton('Frontend, 1 snippet');
+    await pressButton('Rename');
+
+    act(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { height: 210 } }));
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Rename' })).toBeOnTheScreen();
   });
 
   it('refuses a name that differs from another only in case', async () => {

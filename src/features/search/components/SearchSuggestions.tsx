@@ -11,6 +11,7 @@ import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { Separator } from '../../../shared/ui/Separator';
 import { Skeleton } from '../../../shared/ui/Skeleton';
 import { TagLabel } from '../../../shared/ui/TagLabel';
+import { Text } from '../../../shared/ui/Text';
 import { Touchable } from '../../../shared/ui/Touchable';
 import { useCopySnippet } from '../../snippets/hooks/useCopySnippet';
 import { useDetailPane } from '../../snippets/hooks/useDetailPane';
@@ -70,25 +71,28 @@ export function SearchSuggestions({ onSelectTag }: { onSelectTag: (tagName: stri
           </View>
         </View>
       )}
-      {copiedQuery.data.length > 0 && (
-        <View>
-          <View style={{ paddingHorizontal: gutter }}>
-            <SectionHeading title={search.recentlyCopied} />
-          </View>
-          <Separator />
-          {copiedQuery.data.map(result => (
-            <SearchResultRow
-              key={result.snippet.id}
-              result={result}
-              searchTerms={NO_SEARCH_TERMS}
-              timestamp={result.snippet.lastCopiedAt}
-              isOpen={result.snippet.id === detail?.snippetId}
-              onOpen={openDetail}
-              onCopy={copySnippet}
-            />
-          ))}
+      <View>
+        <View style={{ paddingHorizontal: gutter }}>
+          <SectionHeading title={search.recentlyCopied} />
         </View>
-      )}
+        <Separator />
+        {copiedQuery.data.length === 0 && (
+          <Text color={colors.secondaryForeground} style={{ padding: gutter }}>
+            {search.noRecentCopies}
+          </Text>
+        )}
+        {copiedQuery.data.map(result => (
+          <SearchResultRow
+            key={result.snippet.id}
+            result={result}
+            searchTerms={NO_SEARCH_TERMS}
+            timestamp={result.snippet.lastCopiedAt}
+            isOpen={result.snippet.id === detail?.snippetId}
+            onOpen={openDetail}
+            onCopy={copySnippet}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }

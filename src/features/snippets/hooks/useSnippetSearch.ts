@@ -29,7 +29,7 @@ function mergePages({ pages }: InfiniteData<SearchResponse>): SearchResponse {
 /** A paged search. While its screen is hidden, a write only marks it as stale. */
 export function useSnippetSearch(query: string, filters: SearchFilters): SnippetSearch {
   const { repository } = useServices();
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isError, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: cacheKeys.search(query, filters),
     queryFn: async ({ pageParam: offset, signal }): Promise<SearchResponse> => {
       const page = await repository.search.searchSnippets({ query, filters, offset, limit: PAGE_SIZE, signal });
@@ -54,5 +54,5 @@ export function useSnippetSearch(query: string, filters: SearchFilters): Snippet
     }
   }
 
-  return { response, isError, refetch, loadNextPage };
+  return { response, isError, refetch: isFetchNextPageError ? fetchNextPage : refetch, loadNextPage };
 }

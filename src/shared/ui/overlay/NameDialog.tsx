@@ -2,14 +2,20 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ValidationError } from '../../../domain/validationProblem';
 import { formatWriteError } from '../../../i18n/formatWriteError';
 import { useMessages } from '../../../i18n/useMessages';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useLibraryMutation } from '../../hooks/useLibraryMutation';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { TextButton } from '../TextButton';
 import { TextField } from '../TextField';
 import { VERBATIM_INPUT_PROPS } from '../TextInput';
 import { Dialog } from './Dialog';
 import type { OverlayTitleProps } from './OverlayContent';
 import { useCurrentOverlay } from './OverlayLayer';
+
+/** With less height above the keyboard, as on a phone in landscape, the footer would hide the field. */
+const MIN_REGULAR_HEIGHT = 280;
 
 interface NameDialogProps extends OverlayTitleProps {
   initialName: string;
@@ -25,16 +31,18 @@ interface NameDialogProps extends OverlayTitleProps {
 }
 
 export function NameDialog({
+  title,
+  subtitle,
   initialName,
   submitLabel,
   isVerbatim,
   saveName,
   onNameTaken,
   children,
-  ...titleProps
 }: NameDialogProps): ReactElement {
   const messages = useMessages();
   const { close } = useCurrentOverlay();
+  const isCompact = useWindowLayout().height - useKeyboardHeight() < MIN_REGULAR_HEIGHT;
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -68,13 +76,15 @@ export function NameDialog({
   );
 
   return (
-    <Dialog {...titleProps} footer={footer}>
+    <Dialog title={title} subtitle={isCompact ? undefined : subtitle} footer={!isCompact && footer}>
       <TextField
         {...(isVerbatim && VERBATIM_INPUT_PROPS)}
         autoFocus
-        label={messages.common.name}
+        label={isCompact ? undefined : messages.common.name}
+        aria-label={messages.common.name}
         value={name}
         error={errorMessage}
+        trailing={isCompact && <TextButton label={submitLabel} disabled={isPending} onPress={submitName} />}
         enterKeyHint="done"
         submitBehavior="submit"
         onChangeText={changeName}
