@@ -6,7 +6,7 @@ export interface Placeholder {
   defaultValue: string | null;
 }
 
-export interface FilledCode {
+interface FilledCode {
   text: string;
   /** The range in `text` of each inserted value, in order. */
   valueRanges: TextRange[];

@@ -26,9 +26,6 @@ export const timestampSchema = z
   .union([z.number().transform(Math.round), countSchema, dateTextSchema])
   .refine(timestamp => Math.abs(timestamp) <= MAX_TIMESTAMP);
 
-/** Gives an empty string for a missing or null value. */
-export const optionalTextSchema = textSchema.nullish().transform(text => text ?? '');
-
 /** Gives an empty array for a missing or null value. */
 export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
   return z

@@ -7,7 +7,7 @@ import type { EntryReader, ItemResult } from '../readItem';
 import { FILE_KINDS, type FileKind, FORMAT_NAME, SCHEMA_VERSION } from './exportFormat';
 import { readCategoryEntry, readCollectionEntry, readSnippetEntry, readTagEntry } from './readEntries';
 
-export interface ExportFile {
+interface ExportFile {
   kind: FileKind;
   exportedAt: number | null;
   /** Not validated: only a restore reads it, with `readSettings`. */

@@ -1,7 +1,6 @@
 import type { Node } from 'jsonc-parser/lib/esm/main.js';
 import { z } from 'zod';
-import { truncateText } from '../../domain/codePoints';
-import { MAX_TITLE_LENGTH, validateTag } from '../../domain/validation';
+import { validateTag } from '../../domain/validation';
 import { textSchema } from '../fieldSchemas';
 import { createShapeError } from '../fileProblem';
 import type { RepairListener } from '../importNotice';
@@ -50,13 +49,17 @@ function findScopeLanguage(scopeList: string): string | null {
   return SCOPE_SELECTOR.test(firstScope) ? findLanguageInName(firstScope) : firstScope || null;
 }
 
-/** A prefix such as `<c` would mean something else with its punctuation removed, so it is not repaired. */
+/** Spaces are repaired later. Punctuation is not, because a prefix such as `<c` means something else without it. */
 function selectValidTags(prefixes: string[], onRepair: RepairListener): string[] {
-  const invalidPrefixes = prefixes.filter(prefix => prefix.trim() !== '' && validateTag(prefix) !== null);
-  invalidPrefixes.forEach(prefix =>
-    onRepair({ code: 'tagDropped', params: { tag: truncateText(prefix, MAX_TITLE_LENGTH) } }),
-  );
-  return prefixes.filter(prefix => validateTag(prefix) === null);
+  const tags: string[] = [];
+  for (const prefix of prefixes) {
+    if (validateTag(prefix.replaceAll(' ', ''))?.code === 'tagInvalid') {
+      onRepair({ code: 'tagDropped', params: { tag: prefix } });
+    } else {
+      tags.push(prefix);
+    }
+  }
+  return tags;
 }
 
 function convertEntry(fields: Fields, fileLanguage: string | null, onRepair: RepairListener): ExternalSnippet {

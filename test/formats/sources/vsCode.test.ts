@@ -27,10 +27,10 @@ describe('VS Code files', () => {
     expect(readJson('vscode', { A: { body: 'a', scope } }, fileName).snippets[0].language).toBe(expectedKey);
   });
 
-  it('makes tags of the valid prefixes only', () => {
-    expect(readJson('vscode', { A: { body: 'a', prefix: ['log', '<c'] } })).toMatchObject({
-      snippets: [{ tags: ['log'] }],
-      problems: [{ code: 'tagDropped', params: { tag: '<c' } }],
+  it('makes no tag of a prefix with other punctuation', () => {
+    expect(readJson('vscode', { A: { body: 'a', prefix: ['log', 'for each', '<c'] } })).toMatchObject({
+      snippets: [{ tags: ['log', 'for-each'] }],
+      problems: [{ code: 'tagDropped', params: { tag: '<c' } }, { code: 'tagRenamed' }],
     });
   });
 
