@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Tag } from '../../../domain/tag';
 import { useMessages } from '../../../i18n/useMessages';
 import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
-import { spacing } from '../../../shared/theme/tokens';
+import { colors, spacing } from '../../../shared/theme/tokens';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ErrorState } from '../../../shared/ui/ErrorState';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
