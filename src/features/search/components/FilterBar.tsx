@@ -7,6 +7,7 @@ import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
 import { spacing } from '../../../shared/theme/tokens';
 import { Chip } from '../../../shared/ui/Chip';
 import { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
+import { FavoritesChip } from '../../snippets/components/FavoritesChip';
 import { type FilterOptions, LIST_FILTER_KEYS, type ListFilterKey } from '../hooks/useFilterOptions';
 import { FilterPicker } from './FilterPicker';
 
@@ -17,7 +18,6 @@ interface FilterBarProps {
 }
 
 export function FilterBar(props: FilterBarProps): ReactElement {
-  const messages = useMessages();
   const { gutter } = useWindowLayout();
   const { favoritesOnly } = props.filters;
 
@@ -32,14 +32,7 @@ export function FilterBar(props: FilterBarProps): ReactElement {
       {LIST_FILTER_KEYS.map(filterKey => (
         <ListFilterChip key={filterKey} {...props} filterKey={filterKey} />
       ))}
-      <Chip
-        role="checkbox"
-        aria-checked={favoritesOnly}
-        icon="star"
-        label={messages.library.favorites}
-        isActive={favoritesOnly}
-        onPress={() => props.onChange({ favoritesOnly: !favoritesOnly })}
-      />
+      <FavoritesChip isActive={favoritesOnly} onPress={() => props.onChange({ favoritesOnly: !favoritesOnly })} />
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
 import { spacing } from '../../../../shared/theme/tokens';
 import { Chip } from '../../../../shared/ui/Chip';
 import { useOverlay } from '../../../../shared/ui/overlay/OverlayProvider';
+import { FavoritesChip } from '../FavoritesChip';
 import { SortSheet } from '../pickers/SortSheet';
 import { ViewModeToggle } from './ViewModeToggle';
 
@@ -29,14 +30,7 @@ export function ListToolbar({ favoritesOnly, onToggleFavorites }: ListToolbarPro
         onPress={() => showOverlay(<SortSheet />)}
         style={styles.sortChip}
       />
-      <Chip
-        role="checkbox"
-        aria-checked={favoritesOnly}
-        icon="star"
-        label={messages.library.favorites}
-        isActive={favoritesOnly}
-        onPress={onToggleFavorites}
-      />
+      <FavoritesChip isActive={favoritesOnly} onPress={onToggleFavorites} />
       <ViewModeToggle />
     </View>
   );
