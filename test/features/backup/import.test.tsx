@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { getListedTitles } from '../../support/getListedTitles';
 import {
   advanceTime,
@@ -63,6 +64,14 @@ describe('Import JSON', () => {
     await importSnippets([...buildFileSnippets(4), snippet]);
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('announces the counts', async () => {
+    await importSnippets(buildFileSnippets(2));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Added, 2. Updated, 0. Skipped, 0. Failed, 0',
+    );
   });
 
   it('mounts only some of 3,000 failures', async () => {
