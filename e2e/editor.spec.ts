@@ -64,6 +64,15 @@ test('a failed validation scrolls to the first error', async ({ page }) => {
   await expect(page.getByRole('alert').filter({ hasText: 'The title is missing.' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the focused code input stays in view when a keyboard reduces the height', async ({ page }) => {
+  await openNewSnippet(page);
+  await getField(page, 'Code').focus();
+
+  await page.setViewportSize({ width: 390, height: 260 });
+
+  await expect(getField(page, 'Code')).toBeInViewport({ ratio: 1 });
+});
+
 test('pasted code is copied byte for byte after a save and a reload', async ({ page }) => {
   await writeClipboard(page, MAKEFILE);
   await openNewSnippet(page);

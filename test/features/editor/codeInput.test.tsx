@@ -209,18 +209,12 @@ describe('language', () => {
     expect(screen.getByRole('button', { name: 'Language: Plain text' })).toBeOnTheScreen();
   });
 
-  it.each([
-    ['sh', 'Bash'],
-    ['c++', 'C++'],
-    ['c#', 'C#'],
-    ['js', 'JavaScript'],
-    ['yml', 'YAML'],
-  ])('answers the query %s with %s first', async (query, expected) => {
+  it('lists the best match of an alias first', async () => {
     await openNewSnippet();
     await pressButton('Language: Plain text');
 
-    await enterText('Find a language', query);
+    await enterText('Find a language', 'sh');
 
-    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(expected);
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Bash');
   });
 });

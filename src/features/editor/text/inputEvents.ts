@@ -27,7 +27,7 @@ export function applyTextChange(state: CodeState, newText: string, hasSmartPunct
   if (toInputText(correctedEdit.insertedText) !== inputEdit.insertedText) {
     return { ...commitEdit(state, correctedEdit), staleCaretOffset: caretOffset };
   }
-  // After a deletion the selection event has the caret. Forward Delete sends none, since its caret does not move.
+  // Among equal characters, `caretOffset` can be past the caret of a forward Delete, which sends no selection event.
   const isDeletion = inputEdit.insertedText === '';
   return {
     ...recordEdit(state, correctedEdit),

@@ -45,8 +45,8 @@ export function KeyRow({ isAlwaysVisible }: { isAlwaysVisible: boolean }): React
           command={state => changeIndentation(state, language, outdentLines)}
         />
         <Key icon="redo" label={editor.redo} disabled={!canRedo} command={redoEdit} />
-        <Key icon="chevron_left" label={editor.caretLeft} command={state => changeSelection(state, moveCaretLeft)} />
-        <Key icon="chevron_right" label={editor.caretRight} command={state => changeSelection(state, moveCaretRight)} />
+        <Key icon="arrow_back" label={editor.caretLeft} command={state => changeSelection(state, moveCaretLeft)} />
+        <Key icon="arrow_forward" label={editor.caretRight} command={state => changeSelection(state, moveCaretRight)} />
         {OTHER_SYMBOLS.map(renderSymbolKey)}
       </ScrollView>
     </BottomBar>

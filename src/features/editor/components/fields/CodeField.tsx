@@ -19,7 +19,7 @@ import { ScrollTarget } from './ScrollTarget';
 
 const MIN_ROW_COUNT = 2;
 const DEFAULT_ROW_COUNT = 7;
-const MAX_WINDOW_HEIGHT_RATIO = 0.42;
+const MAX_WINDOW_HEIGHT_RATIO = 0.35;
 /** The height of the label, the toolbar, the hint and the gaps around the field. */
 const SURROUNDING_HEIGHT = 130;
 /** Above a phone's keyboard in landscape there is room for the input only. */
