@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { NameRecord } from '../../domain/libraryRecords';
+import { validateDescription, validateTitle } from '../../domain/validation';
 import { createListSchema, textSchema, timestampSchema } from '../fieldSchemas';
 import type { RepairListener } from '../importNotice';
 import { type Fields, getText, isObject, parseOptionalFields, requireObject } from '../parseFields';
-import { ItemFailedError, type ItemResult, readItem } from '../readItem';
+import { assertValidItem, ItemFailedError, type ItemResult, readItem } from '../readItem';
 import { readSnippetRecord } from '../readSnippetRecord';
 import { repairName, repairTag } from '../repairMetadata';
 
@@ -37,9 +38,13 @@ function toNameFields(entry: unknown): Fields {
 }
 
 export function readSnippetEntry(entry: unknown, index: number): ItemResult {
-  return readItem({ kind: 'snippet', name: getText(entry, 'title'), index }, onRepair => ({
-    snippets: [readSnippetRecord(requireObject(entry), onRepair)],
-  }));
+  const title = getText(entry, 'title');
+  return readItem({ kind: 'snippet', name: title, index }, onRepair => {
+    const fields = requireObject(entry);
+    // These limits are part of this format. Only another app's text, which never had them, is shortened to fit.
+    assertValidItem(validateTitle(title) ?? validateDescription(getText(fields, 'description')));
+    return { snippets: [readSnippetRecord(fields, onRepair)] };
+  });
 }
 
 export function readCollectionEntry(entry: unknown, index: number): ItemResult {

@@ -142,6 +142,8 @@ describe('snippets', () => {
 
   it.each([
     ['titleEmpty', { title: ' ' }],
+    ['titleTooLong', { title: 'x'.repeat(121) }],
+    ['descriptionTooLong', { description: 'x'.repeat(2_001) }],
     ['codeEmpty', { code: '' }],
     ['codeWhitespaceOnly', { code: ' \n' }],
     ['nulCharacter', { code: 'a\0' }],

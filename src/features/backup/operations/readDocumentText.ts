@@ -52,9 +52,7 @@ export async function readDocumentText(
   onProgress: FractionListener,
 ): Promise<string> {
   assertWithinLimit(pickedDocument.byteCount ?? 0, maxByteCount);
-  // Android fails to copy an empty document.
-  const copyProblem = pickedDocument.byteCount === 0 ? FILE_EMPTY : UNREADABLE;
-  const path = await runOrRefuse(copyProblem, () => documentPicker.copyToCache(pickedDocument));
+  const path = await runOrRefuse(UNREADABLE, () => documentPicker.copyToCache(pickedDocument));
   try {
     const byteCount = await runOrRefuse(UNREADABLE, () => fileSystem.getByteCount(path));
     assertWithinLimit(byteCount, maxByteCount);
