@@ -2,7 +2,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 const MAX_TIMESTAMP = 8.64e15;
-const DATE_PREFIX = /^\d{4}-\d\d-\d\d/;
+// The length is bounded because parseISO takes quadratic time on some malformed text.
+const DATE_TEXT = /^\d{4}-\d\d-\d\d.{0,40}$/;
 const SPACE_BEFORE_OFFSET = / (?=[+-]\d\d:?\d\d$)/;
 
 /** Accepts a number too, since an unquoted title such as 404 is one. */
@@ -19,7 +20,7 @@ function parseDateText(text: string): number {
   return parseISO(text.replace(SPACE_BEFORE_OFFSET, '').replace(' 24:', ' 00:')).getTime();
 }
 
-const dateTextSchema = z.string().trim().regex(DATE_PREFIX).transform(parseDateText);
+const dateTextSchema = z.string().trim().regex(DATE_TEXT).transform(parseDateText);
 
 /** Milliseconds since the epoch, from a number, ISO 8601 text, or text such as `2020-05-24 21:01:04 -0300`. */
 export const timestampSchema = z

@@ -1,6 +1,8 @@
 import type { NoParams, Problem } from '../domain/problem';
 import type { ImportSource } from './importSource';
 
+type Syntax = 'JSON' | 'TOML' | 'YAML';
+
 interface SizeParams {
   byteCount: number;
   maxByteCount: number;
@@ -15,7 +17,7 @@ export interface FileParamsByCode {
   fileTooLarge: SizeParams;
   notUtf8: NoParams;
   truncated: NoParams;
-  syntaxError: { syntax: 'JSON' | 'TOML' | 'YAML'; lineNumber: number };
+  syntaxError: { syntax: Syntax; lineNumber: number };
   unexpectedShape: { source: StructuredSource };
   invalidSection: { field: string };
   newerVersion: NoParams;
@@ -35,7 +37,6 @@ export function createShapeError(source: StructuredSource): FileRefusedError {
   return new FileRefusedError({ code: 'unexpectedShape', params: { source } });
 }
 
-export function createSyntaxError(syntax: 'JSON' | 'YAML', text: string, errorOffset: number): FileRefusedError {
-  const lineNumber = text.slice(0, errorOffset).split('\n').length;
+export function createSyntaxError(syntax: Syntax, lineNumber: number): FileRefusedError {
   return new FileRefusedError({ code: 'syntaxError', params: { syntax, lineNumber } });
 }

@@ -14,6 +14,7 @@ export interface ItemParamsByCode {
   trashed: NoParams;
   // Adjusted
   fieldIgnored: { field: string };
+  listItemsIgnored: { field: string; count: number };
   nulReplaced: NoParams;
   titleDerived: NoParams;
   titleShortened: { limit: number };
@@ -42,7 +43,7 @@ export interface NoticeSubject {
   kind: 'file' | 'snippet' | 'collection' | 'tag' | 'category' | 'settings';
   /** The title or name, or an empty string when the item has none. */
   name: string;
-  /** The 0-based position in the file's list of such items. */
+  /** The index in the file's list of such items. */
   index: number;
 }
 

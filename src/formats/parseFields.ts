@@ -45,6 +45,20 @@ export function requireObjectList(fields: Fields, key: string): Fields[] {
   return list.filter(isObject);
 }
 
+/** Returns the valid `items` of the list named `field`, and reports when it has others. */
+export function parseValidItems<Item>(
+  itemSchema: z.ZodType<Item>,
+  items: unknown[],
+  field: string,
+  onRepair: RepairListener,
+): Item[] {
+  const validItems = items.flatMap(item => itemSchema.safeParse(item).data ?? []);
+  if (validItems.length < items.length) {
+    onRepair({ code: 'listItemsIgnored', params: { field, count: items.length - validItems.length } });
+  }
+  return validItems;
+}
+
 /** Parses with a `schema` whose keys are all optional. Each invalid field is reported and treated as missing. */
 export function parseOptionalFields<Output>(
   schema: z.ZodType<Output>,

@@ -11,16 +11,18 @@ function createTruncationError(): FileRefusedError {
 
 function toRefusal(text: string, { offset, length }: ParseError): FileRefusedError {
   const isAtEnd = offset + length >= text.trimEnd().length;
-  if (isAtEnd && /^\s*[[{]/.test(text) && !/^[}\]]/.test(text.charAt(offset))) {
+  const startsAsJson = /^\s*[[{]/.test(text);
+  const isAtClosingBracket = ['}', ']'].includes(text[offset]);
+  if (startsAsJson && isAtEnd && !isAtClosingBracket) {
     return createTruncationError();
   }
-  return createSyntaxError('JSON', text, offset);
+  return createSyntaxError('JSON', text.slice(0, offset).split('\n').length);
 }
 
 /** jsonc-parser is recursive, so hundreds of nested brackets overflow the stack on Hermes. */
-function refuseOnOverflow<Result>(parse: () => Result): Result {
+function refuseOnOverflow<Result>(runParser: () => Result): Result {
   try {
-    return parse();
+    return runParser();
   } catch {
     throw createTruncationError();
   }

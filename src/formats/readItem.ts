@@ -35,14 +35,14 @@ export function toFailedResult(subject: NoticeSubject, error: unknown): ItemResu
   return { notices: [createNotice('failed', subject, error.problem)] };
 }
 
-/** Runs `convert`, and turns each repair that it reports, or the `ItemFailedError` that it throws, into a notice. */
+/** Runs `convertItem`, and turns each repair that it reports, or the `ItemFailedError` that it throws, into a notice. */
 export function readItem(
   subject: NoticeSubject,
-  convert: (onRepair: RepairListener) => Partial<LibraryRecords>,
+  convertItem: (onRepair: RepairListener) => Partial<LibraryRecords>,
 ): ItemResult {
   const notices: ItemNotice[] = [];
   try {
-    return { ...convert(problem => notices.push(createNotice('adjusted', subject, problem))), notices };
+    return { ...convertItem(problem => notices.push(createNotice('adjusted', subject, problem))), notices };
   } catch (error) {
     return toFailedResult(subject, error);
   }

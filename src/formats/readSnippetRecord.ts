@@ -5,7 +5,7 @@ import { findLanguageKey, PLAIN_TEXT_KEY } from '../syntax';
 import { deriveId } from './deriveId';
 import { countSchema, flagSchema, textSchema, timestampSchema } from './fieldSchemas';
 import type { RepairListener } from './importNotice';
-import { type Fields, getText, parseOptionalFields, requireText } from './parseFields';
+import { type Fields, getText, parseOptionalFields, parseValidItems, requireText } from './parseFields';
 import { assertValidItem } from './readItem';
 import { repairName, repairTags, repairTitleAndDescription } from './repairMetadata';
 
@@ -24,7 +24,7 @@ const metadataSchema = z.object({
     .refine(language => language.trim() === '' || validateName(language) === null)
     .nullish(),
   category: textSchema.nullish(),
-  tags: z.union([z.array(textSchema), z.string().transform(tags => tags.split(','))]).nullish(),
+  tags: z.union([z.array(z.unknown()), z.string().transform(tags => tags.split(','))]).nullish(),
   isFavorite: flagSchema.nullish(),
   isPinned: flagSchema.nullish(),
   pinnedAt: timestampSchema.nullish(),
@@ -32,7 +32,7 @@ const metadataSchema = z.object({
   lastCopiedAt: timestampSchema.nullish(),
   createdAt: timestampSchema.nullish(),
   updatedAt: timestampSchema.nullish(),
-  versions: z.array(versionSchema).nullish(),
+  versions: z.array(z.unknown()).nullish(),
 });
 
 type Metadata = z.output<typeof metadataSchema>;
@@ -66,6 +66,8 @@ export function readSnippetRecord(fields: Fields, onRepair: RepairListener): Sni
   assertValidItem(validateTitle(title));
   const code = requireText(fields, 'code');
   assertValidItem(validateCode(code));
+  const tags = parseValidItems(textSchema, metadata.tags ?? [], 'tags', onRepair);
+  const versions = parseValidItems(versionSchema, metadata.versions ?? [], 'versions', onRepair);
   return {
     // A title may be a file name, which one system composes and another decomposes.
     id: metadata.id || deriveId(sourceTitle.normalize('NFC'), code),
@@ -74,13 +76,13 @@ export function readSnippetRecord(fields: Fields, onRepair: RepairListener): Sni
     description,
     language: resolveLanguageKey(metadata.language ?? ''),
     category: repairName(metadata.category ?? '', onRepair) || null,
-    tags: repairTags(metadata.tags ?? [], onRepair),
+    tags: repairTags(tags, onRepair),
     isFavorite: metadata.isFavorite ?? false,
     pinnedAt: resolvePinnedAt(metadata),
     copyCount: metadata.copyCount ?? 0,
     lastCopiedAt: metadata.lastCopiedAt ?? null,
     createdAt: metadata.createdAt ?? null,
     updatedAt: metadata.updatedAt ?? null,
-    versions: limitVersions(metadata.versions ?? [], onRepair),
+    versions: limitVersions(versions, onRepair),
   };
 }

@@ -84,12 +84,16 @@ function readFragments(snippet: ExternalSnippet, index: number, snippetRepairs: 
   });
 }
 
-/** The value at `titleKey` names an entry that `convert` cannot read. */
-export function createEntryReaders(entries: unknown[], titleKey: string, convert: SnippetConverter): EntryReader[] {
+/** The value at `titleKey` names an entry that `convertEntry` cannot read. */
+export function createEntryReaders(
+  entries: unknown[],
+  titleKey: string,
+  convertEntry: SnippetConverter,
+): EntryReader[] {
   return entries.map((entry, index) => () => {
     const repairs: ItemProblem[] = [];
     try {
-      const snippet = convert(requireObject(entry), problem => repairs.push(problem));
+      const snippet = convertEntry(requireObject(entry), problem => repairs.push(problem));
       return readFragments(snippet, index, repairs);
     } catch (error) {
       return [toFailedResult({ kind: 'snippet', name: getText(entry, titleKey), index }, error)];

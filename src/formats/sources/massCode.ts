@@ -10,8 +10,6 @@ import { createEntryReaders, type ExternalSnippet } from './externalSnippet';
 import { hasFrontMatter, parseVaultMarkdown } from './massCodeMarkdown';
 import { indexTextsById, resolveFolderPath, resolveTagNames } from './resolveReferences';
 
-const STATE_FILE_NAME = /^state\b.*\.json$/i;
-
 const listSchema = z.array(z.unknown());
 const databaseSchema = z.object({ folders: listSchema, snippets: listSchema, tags: listSchema });
 const stateSchema = z.object({ snippets: listSchema, tags: listSchema });
@@ -23,6 +21,11 @@ interface VaultState {
 }
 
 const EMPTY_VAULT_STATE: VaultState = { filePathsById: new Map(), tagNamesById: new Map() };
+
+/** Also matches a copy such as `state (1).json`. */
+export function isVaultStateFileName(fileName: string): boolean {
+  return /^state\b.*\.json$/i.test(fileName);
+}
 
 function convertMetadata(fields: Fields): Omit<ExternalSnippet, 'fragments'> {
   return {
@@ -71,7 +74,7 @@ function parseVaultState(text: string): VaultState {
 }
 
 function findVaultState(files: TextFile[]): VaultState {
-  const stateFile = files.find(file => STATE_FILE_NAME.test(file.name));
+  const stateFile = files.find(file => isVaultStateFileName(file.name));
   try {
     return stateFile ? parseVaultState(stateFile.text) : EMPTY_VAULT_STATE;
   } catch (error) {
@@ -95,10 +98,10 @@ function resolveDirectoryPath(fields: Fields, state: VaultState, onRepair: Repai
 }
 
 function parseVaultFile(text: string, state: VaultState): EntryReader[] {
-  const { frontMatter, fragments } = parseVaultMarkdown(text);
+  const { frontMatter, fragments, note } = parseVaultMarkdown(text);
   return createEntryReaders([frontMatter], 'name', (fields, onRepair) => ({
     ...convertMetadata(fields),
-    fragments,
+    fragments: fragments.map(fragment => ({ ...fragment, note })),
     folderPath: resolveDirectoryPath(fields, state, onRepair),
     tags: resolveTagNames(getList(fields, 'tags'), state.tagNamesById, onRepair),
   }));
@@ -108,7 +111,8 @@ function parseVaultFile(text: string, state: VaultState): EntryReader[] {
 export function createMassCodeParser(pickedFiles: TextFile[]): (file: TextFile) => EntryReader[] {
   const state = findVaultState(pickedFiles);
   return ({ name, text }) => {
-    if (STATE_FILE_NAME.test(name)) {
+    if (isVaultStateFileName(name)) {
+      // The file has no snippets. It is parsed again only so that an invalid one is refused.
       parseVaultState(text);
       return [];
     }

@@ -1,5 +1,5 @@
 import { parse, TomlError } from 'smol-toml';
-import { createShapeError, FileRefusedError } from '../fileProblem';
+import { createShapeError, createSyntaxError } from '../fileProblem';
 import type { TextFile } from '../importSource';
 import { type Fields, getText, isObject, requireText } from '../parseFields';
 import type { EntryReader } from '../readItem';
@@ -10,8 +10,7 @@ function parseToml(text: string): Fields {
   try {
     return parse(text);
   } catch (error) {
-    const lineNumber = error instanceof TomlError ? error.line : 1;
-    throw new FileRefusedError({ code: 'syntaxError', params: { syntax: 'TOML', lineNumber } });
+    throw createSyntaxError('TOML', error instanceof TomlError ? error.line : 1);
   }
 }
 

@@ -14,6 +14,8 @@ import { findLanguageInName } from './findLanguageInName';
 
 // Files converted from Atom or TextMate have a selector such as ".source.go" as a group name or scope.
 const SCOPE_SELECTOR = /^\.?(source|text)\./;
+// A user's `latex.json` names a language, although not one that is highlighted. An extension's `snippets.json` does not.
+const LANGUAGE_FILE_NAME = /^(?!snippet|global)([a-z]+)(?: \(\d+\))?\.json$/;
 
 const stringListSchema = z.union([z.array(textSchema), textSchema.transform(text => [text])]);
 const metadataSchema = z.object({
@@ -89,6 +91,6 @@ export function parseVsCodeFile(file: TextFile): EntryReader[] {
   if (root.children?.length && !entries.some(entry => 'body' in entry)) {
     throw createShapeError('vscode');
   }
-  const fileLanguage = findLanguageInName(file.name);
+  const fileLanguage = findLanguageInName(file.name) ?? LANGUAGE_FILE_NAME.exec(file.name)?.[1] ?? null;
   return createEntryReaders(entries, 'title', (fields, onRepair) => convertEntry(fields, fileLanguage, onRepair));
 }

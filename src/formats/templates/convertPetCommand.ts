@@ -19,6 +19,6 @@ function createField(parameter: string): TemplateField {
 /** Converts `<name>`, `<name=default>` and `<name=|_a_||_b_|>`. */
 export function convertPetCommand(command: string): ConvertedCode {
   // split puts each captured parameter at an odd index.
-  const parts = command.split(PARAMETER).map((piece, index) => (index % 2 === 0 ? piece : createField(piece)));
+  const parts = command.split(PARAMETER).map((segment, index) => (index % 2 === 0 ? segment : createField(segment)));
   return renderTemplate(shareDefaults(parts));
 }

@@ -89,9 +89,9 @@ function parseText(scanner: Scanner): string {
 /** Parses up to the end of the text or, inside a marker, up to its closing brace. */
 function parseNodes(scanner: Scanner, depth: number): BodyNode[] {
   assertWithinDepth(depth);
-  const terminators = depth === 0 ? [''] : ['', '}'];
+  const isInMarker = depth > 0;
   const nodeLists: BodyNode[][] = [];
-  while (!terminators.includes(scanner.peekCharacter())) {
+  while (!scanner.isAtEnd() && !(isInMarker && scanner.peekCharacter() === '}')) {
     nodeLists.push(parseMarker(scanner, depth) ?? [parseText(scanner)]);
   }
   return nodeLists.flat();

@@ -74,11 +74,11 @@ function inlineInexpressibleFields(parts: TemplatePart[]): TemplatePart[] {
 
 /** Filling in would strip the braces from literal text such as `{{else}}`, so that becomes `{{{{else}}}}`. */
 function protectLiteralBraces(text: string): TemplatePart[] {
-  return text.split(DOUBLE_BRACED_TEXT).flatMap((piece): TemplatePart[] => {
-    const [placeholder] = findPlaceholders(piece);
+  return text.split(DOUBLE_BRACED_TEXT).flatMap((segment): TemplatePart[] => {
+    const [placeholder] = findPlaceholders(segment);
     return placeholder
-      ? ['{{', { key: piece, nameHint: placeholder.name, defaultValue: piece.slice(2, -2) }, '}}']
-      : [piece];
+      ? ['{{', { key: segment, nameHint: placeholder.name, defaultValue: segment.slice(2, -2) }, '}}']
+      : [segment];
   });
 }
 
@@ -90,21 +90,24 @@ function toBaseName(nameHint: string): string {
 /** The returned function gives linked fields one name, and numbers the others that have the same hint. */
 function createNameAllocator(): (field: TemplateField) => string {
   const namesByIdentity = new Map<string, string>();
-  const lastSuffixesByName = new Map<string, number>();
-  return ({ key, nameHint, defaultValue }) => {
-    const identity = JSON.stringify([key, defaultValue]);
-    const allocatedName = namesByIdentity.get(identity);
-    if (allocatedName !== undefined) {
-      return allocatedName;
-    }
-    const baseName = toBaseName(nameHint);
+  const usedNames = new Set<string>();
+  const lastSuffixesByBaseName = new Map<string, number>();
+
+  function createUniqueName(baseName: string): string {
     let name = baseName;
-    let suffix = lastSuffixesByName.get(baseName) ?? 1;
-    while (lastSuffixesByName.has(name)) {
+    let suffix = lastSuffixesByBaseName.get(baseName) ?? 1;
+    while (usedNames.has(name)) {
       suffix += 1;
       name = `${baseName}_${suffix}`;
     }
-    lastSuffixesByName.set(name, 1).set(baseName, suffix);
+    usedNames.add(name);
+    lastSuffixesByBaseName.set(baseName, suffix);
+    return name;
+  }
+
+  return ({ key, nameHint, defaultValue }) => {
+    const identity = JSON.stringify([key, defaultValue]);
+    const name = namesByIdentity.get(identity) ?? createUniqueName(toBaseName(nameHint));
     namesByIdentity.set(identity, name);
     return name;
   };

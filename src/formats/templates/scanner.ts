@@ -11,7 +11,10 @@ export class Scanner {
     return match;
   }
 
-  /** Returns an empty string at the end of the text. */
+  isAtEnd(): boolean {
+    return this.offset >= this.text.length;
+  }
+
   peekCharacter(): string {
     return this.text.charAt(this.offset);
   }

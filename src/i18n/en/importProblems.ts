@@ -45,6 +45,7 @@ const itemReasons: ProblemMessages<ItemParamsByCode> = {
   bodyTooComplex: () => 'The code is too long or too deeply nested once its placeholders are expanded.',
   trashed: () => 'It’s in the trash.',
   fieldIgnored: ({ field }) => `The value of “${field}” isn’t valid and was ignored.`,
+  listItemsIgnored: ({ field, count }) => `Left out ${formatCount(count, 'invalid value')} of “${field}”.`,
   nulReplaced: () => 'A NUL character, which can’t be stored, was replaced.',
   titleDerived: () => 'It has no title, so its first line is used.',
   titleShortened: ({ limit }) => `The title was shortened to ${limit} characters. The description has it in full.`,

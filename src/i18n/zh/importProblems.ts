@@ -49,6 +49,7 @@ export const importProblems: Messages['importProblems'] = {
     bodyTooComplex: () => '展开占位符后，代码过长或嵌套过深。',
     trashed: () => '它在回收站中。',
     fieldIgnored: ({ field }) => `“${field}”的值无效，已忽略。`,
+    listItemsIgnored: ({ field, count }) => `已略去“${field}”中的 ${formatNumber(count)} 个无效值。`,
     nulReplaced: () => '已替换无法保存的 NUL 字符。',
     titleDerived: () => '没有标题，已用代码的第一行代替。',
     titleShortened: ({ limit }) => `标题已缩短为 ${limit} 个字符，完整标题保留在描述中。`,

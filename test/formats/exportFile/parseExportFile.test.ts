@@ -125,11 +125,21 @@ describe('snippets', () => {
     ['tags', { a: 1 }],
     ['language', 'x'.repeat(61)],
     ['id', 'a\0b'],
-    ['versions', [{ code: '', savedAt: 1 }]],
+    ['versions', 'none'],
   ])('reports an invalid %s and keeps the snippet', (field, value) => {
     expect(readSnippet({ [field]: value })).toMatchObject({
       snippet: { code: 'ls' },
       problems: [{ code: 'fieldIgnored', params: { field } }],
+    });
+  });
+
+  it.each([
+    ['tags', 'disk', null],
+    ['versions', { code: 'dir', savedAt: 2 }, { code: '', savedAt: 1 }],
+  ])('keeps the valid %s beside an invalid one', (field, validItem, invalidItem) => {
+    expect(readSnippet({ [field]: [validItem, invalidItem] })).toMatchObject({
+      snippet: { [field]: [validItem] },
+      problems: [{ code: 'listItemsIgnored', params: { field, count: 1 } }],
     });
   });
 

@@ -6,10 +6,14 @@ function readDatabase(folders, ...entries) {
   return readJson('masscode', { folders, snippets, tags: [] }, 'db.json');
 }
 
-function readVaultCodes(fragmentCount, bodyLines, lineBreak = '\n') {
+function readVaultSnippets(fragmentCount, bodyLines, lineBreak = '\n') {
   const contents = JSON.stringify(Array(fragmentCount).fill({ language: 'markdown' }));
   const text = ['---', `contents: ${contents}`, 'name: Notes', '---', '', ...bodyLines, ''].join(lineBreak);
-  return readFiles('masscode', { name: 'Notes.md', text }).snippets.map(snippet => snippet.code);
+  return readFiles('masscode', { name: 'Notes.md', text }).snippets;
+}
+
+function readVaultCodes(fragmentCount, bodyLines, lineBreak = '\n') {
+  return readVaultSnippets(fragmentCount, bodyLines, lineBreak).map(snippet => snippet.code);
 }
 
 describe('db.json', () => {
@@ -52,6 +56,28 @@ describe('vault files', () => {
   it('splits the fragments', () => {
     const lines = ['## Fragment: A', '```md', 'a', '', '```', '', '## Fragment: B', '```md', 'b', '```'];
     expect(readVaultCodes(2, lines)).toEqual(['a\n', 'b']);
+  });
+
+  it('reads a fragment that a formatter separated from its heading', () => {
+    const lines = ['## Fragment: A', '', '```md', 'a', '```', '', '## Fragment: B', '```md', 'b', '```'];
+    expect(readVaultCodes(2, lines)).toEqual(['a', 'b']);
+  });
+
+  it('reads a fragment that the front matter does not list', () => {
+    const lines = ['## Fragment: A', '```md', 'a', '```', '## Fragment: B', '```sh', 'b', '```'];
+    expect(readVaultSnippets(1, lines)).toMatchObject([{ code: 'a' }, { code: 'b', language: 'bash' }]);
+  });
+
+  it('keeps the text outside the fragments in the description', () => {
+    const lines = ['Before', '', '## Fragment: A', '```md', 'a', '```', '', 'After'];
+    expect(readVaultSnippets(1, lines)).toMatchObject([{ code: 'a', description: 'Before\n\nAfter' }]);
+  });
+
+  it('refuses front matter with 20,000 unclosed brackets', () => {
+    expect(getRefusal('masscode', `---\nname: ${'['.repeat(20_000)}\n---\n`)).toEqual({
+      code: 'syntaxError',
+      params: { syntax: 'YAML', lineNumber: 2 },
+    });
   });
 
   it.each(['````', '```'])('keeps a nested fence inside the fence %s', fence => {

@@ -17,6 +17,7 @@ describe('VS Code files', () => {
   it.each([
     ['python.json', undefined, 'python'],
     ['objective-c (1).json', undefined, 'objectivec'],
+    ['latex.json', undefined, 'latex'],
     ['my-rust.code-snippets', '', 'rust'],
     ['global.code-snippets', undefined, 'plaintext'],
     ['snippets.json', undefined, 'plaintext'],

@@ -35,6 +35,7 @@ describe('convertVsCodeBody', () => {
     ['${1:x} ${1/(x)|(y)/${1:+X}${2:-no}${2:?a:b}/}', 'x Xnob'],
     ['${1:x} ${1/(y)/${1:none}/}', 'x none'],
     ['{{#if ${1:ok}}}a{{else}}{{ok=1}}{{/if}}', '{{#if ok}}a{{else}}{{ok=1}}{{/if}}'],
+    ['package $TM_DIRECTORY_BASE;', 'package ;'],
     ['props<{${1:key}: ${2:type}}>', 'props<{key: type}>'],
   ])('converts %s so that filling in nothing gives %j', (body, expectedText) => {
     expect(fillPlaceholders(convertVsCodeBody(body).code, new Map()).text).toBe(expectedText);
