@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { openRepository } from '../src/data/openRepository';
@@ -10,7 +10,9 @@ import { applyImport, planImport } from '../src/features/backup/operations/impor
 import { writeLibraryFile } from '../src/features/backup/operations/writeLibraryFile';
 import { FileRefusedError } from '../src/formats/fileProblem';
 import { EXTERNAL_SOURCES, type ImportSource } from '../src/formats/importSource';
+import { isVaultStateFileName } from '../src/formats/sources/massCode';
 import { en as messages } from '../src/i18n/en';
+import type { PickedDocument } from '../src/platform/services';
 import { openMemoryDatabase } from './database/openMemoryDatabase';
 import { createMemoryFileSystem } from './services/createMemoryFileSystem';
 
@@ -41,9 +43,13 @@ function parseCommandLine(): CommandLine | null {
   }
 }
 
-async function importFile(services: ImportServices, source: ImportSource, filePath: string): Promise<object> {
-  const byteCount = existsSync(filePath) ? statSync(filePath).size : null;
-  const plan = await planImport(services, source, [{ uri: filePath, name: basename(filePath), byteCount }]);
+function toPickedDocument(filePath: string): PickedDocument {
+  const byteCount = statSync(filePath, { throwIfNoEntry: false })?.size ?? null;
+  return { uri: filePath, name: basename(filePath), byteCount };
+}
+
+async function importFiles(services: ImportServices, source: ImportSource, filePaths: string[]): Promise<object> {
+  const plan = await planImport(services, source, filePaths.map(toPickedDocument));
   const { addedCount, updatedCount, skippedCount, notices } = await applyImport(services, plan);
   const failures = notices.filter(notice => notice.status === 'failed').map(notice => formatNotice(notice, messages));
   return { addedCount, updatedCount, skippedCount, failures };
@@ -66,9 +72,13 @@ async function inspectImport({ filePaths, source, queries }: CommandLine): Promi
     documentPicker: { copyToCache: async ({ uri, name }) => fileSystem.addFile(name, readFileSync(uri)) },
   };
 
+  // The Markdown files of a massCode vault need its state file, for the names of their folders and tags.
+  const statePaths =
+    source === 'masscode' ? filePaths.filter(filePath => isVaultStateFileName(basename(filePath))) : [];
   const results = [];
   for (const filePath of filePaths) {
-    results.push(await importFile(services, source, filePath));
+    const pickedPaths = filePath.endsWith('.md') ? [filePath, ...statePaths] : [filePath];
+    results.push(await importFiles(services, source, pickedPaths));
   }
   const searches = [];
   for (const query of queries) {

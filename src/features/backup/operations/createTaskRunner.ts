@@ -13,13 +13,13 @@ export function createTaskRunner(): TaskRunner {
   let sliceStartedAt = Date.now();
   return async (tasks, onProgress) => {
     const results = [];
-    for (const task of tasks) {
+    for (const runTask of tasks) {
       if (Date.now() - sliceStartedAt >= TIME_SLICE_MS) {
         onProgress(results.length / tasks.length);
         await yieldToEventLoop();
         sliceStartedAt = Date.now();
       }
-      results.push(task());
+      results.push(runTask());
     }
     return results;
   };

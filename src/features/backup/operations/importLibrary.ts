@@ -15,7 +15,8 @@ import { readDocumentText } from './readDocumentText';
 
 /**
  * Reads `documents` without changing the library.
- * A lone document that is refused rejects with `FileRefusedError`. One of several becomes a failed notice.
+ * A lone document that is refused rejects with `FileRefusedError`. One of several becomes a notice, and so does a
+ * source file, which is a single snippet.
  */
 export async function planImport(
   services: ImportServices,
@@ -28,11 +29,13 @@ export async function planImport(
   const stepCount = 2 * documents.length;
 
   function recordRefusal(index: number, error: unknown): void {
-    if (documents.length === 1 || !(error instanceof FileRefusedError)) {
+    const isSourceFile = source === 'files';
+    if (!(error instanceof FileRefusedError) || (documents.length === 1 && !isSourceFile)) {
       throw error;
     }
+    const status = isSourceFile && error.problem.code === 'fileEmpty' ? 'skipped' : 'failed';
     const problem: NoticeProblem = { code: 'fileRefused', params: { problem: error.problem } };
-    const notice = createNotice('failed', { kind: 'file', name: documents[index].name, index }, problem);
+    const notice = createNotice(status, { kind: 'file', name: documents[index].name, index }, problem);
     fileResults[index].results = [{ notices: [notice] }];
   }
 

@@ -12,9 +12,9 @@ const NOT_UTF8: FileProblem = { code: 'notUtf8', params: {} };
 const TRUNCATED: FileProblem = { code: 'truncated', params: {} };
 const UNREADABLE: FileProblem = { code: 'unreadable', params: {} };
 
-async function runOrRefuse<Result>(problem: FileProblem, step: () => Result | Promise<Result>): Promise<Result> {
+async function runOrRefuse<Result>(problem: FileProblem, runStep: () => Result | Promise<Result>): Promise<Result> {
   try {
-    return await step();
+    return await runStep();
   } catch {
     throw new FileRefusedError(problem);
   }

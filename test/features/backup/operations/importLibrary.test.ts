@@ -186,6 +186,16 @@ describe('importing from another app', () => {
     ]);
   });
 
+  it('fails a lone binary source file as an item', async () => {
+    const report = await importDocuments(services, 'files', { name: 'logo.png', content: Uint8Array.of(0x89, 0x50) });
+    expect(report).toMatchObject({ addedCount: 0, failedCount: 1 });
+  });
+
+  it('skips an empty source file', async () => {
+    const report = await importDocuments(services, 'files', { name: '__init__.py', content: '' });
+    expect(formatNotices(report)).toEqual([{ status: 'skipped', title: '__init__.py', reason: 'The file is empty.' }]);
+  });
+
   it('fails a file of another format alone', async () => {
     const report = await importDocuments(
       services,

@@ -13,22 +13,22 @@ const REPLACEMENT_VALUES = [
   ...['""', '" "', '"__proto__"', '"\\u0000"', '"\\ud800"', '"${1:"', `"${'İ😀 '.repeat(900)}"`],
 ];
 
-function replaceValue(text, position, replacement) {
+function replaceValue(text, randomIndex, replacement) {
   const matches = [...text.matchAll(VALUE_PATTERN)];
-  const match = matches[position % matches.length];
+  const match = matches[randomIndex % matches.length];
   return text.slice(0, match.index) + replacement + text.slice(match.index + match[0].length);
 }
 
-function spliceBytes(text, position, deletedCount, insertedBytes) {
+function spliceBytes(text, randomIndex, deletedCount, insertedBytes) {
   const bytes = Buffer.from(text);
-  const offset = position % bytes.length;
+  const offset = randomIndex % bytes.length;
   return Buffer.concat([bytes.subarray(0, offset), insertedBytes, bytes.subarray(offset + deletedCount)]);
 }
 
 function createMutationArbitrary(text) {
-  const position = fc.noBias(fc.nat());
-  const valueMutation = fc.tuple(position, fc.constantFrom(...REPLACEMENT_VALUES));
-  const byteMutation = fc.tuple(position, fc.nat(40), fc.uint8Array({ maxLength: 2 }));
+  const randomIndex = fc.noBias(fc.nat());
+  const valueMutation = fc.tuple(randomIndex, fc.constantFrom(...REPLACEMENT_VALUES));
+  const byteMutation = fc.tuple(randomIndex, fc.nat(40), fc.uint8Array({ maxLength: 2 }));
   return fc.oneof(
     { weight: 3, arbitrary: valueMutation.map(mutation => replaceValue(text, ...mutation)) },
     { weight: 1, arbitrary: byteMutation.map(mutation => spliceBytes(text, ...mutation)) },

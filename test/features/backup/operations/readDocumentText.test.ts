@@ -21,7 +21,7 @@ function reverseKeys(_key, value) {
   return isObject ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
-describe('files as people save them', () => {
+describe('accepted files', () => {
   it.each([
     ['a byte order mark', `\uFEFF${CLEAN_TEXT}`],
     ['CRLF', CLEAN_TEXT.replaceAll('\n', '\r\n')],

@@ -60,14 +60,14 @@ const settings = fc.record({
   locale: fc.constantFrom(...LOCALE_SETTINGS),
 });
 
-/** Backs up each random library, restores it into an empty database, and passes the outcome to `check`. */
-function assertRoundTrip(check) {
+/** Backs up each random library, restores it into an empty database, and passes the outcome to `assertOutcome`. */
+function assertRoundTrip(assertOutcome) {
   const property = fc.asyncProperty(library, settings, async (records, storedSettings) => {
     const source = await createOperationServices();
     const target = await createOperationServices();
     await source.repository.library.restoreRecords(records, storedSettings);
     const backupText = await createBackupText(source);
-    await check({ source, target, backupText, report: await restoreContent(target, backupText) });
+    await assertOutcome({ source, target, backupText, report: await restoreContent(target, backupText) });
   });
   return fc.assert(property, { seed: 1, numRuns: 30 });
 }
