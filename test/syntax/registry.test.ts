@@ -1,16 +1,9 @@
 import { findLanguageKey, findLanguageKeyByFileName, getLanguage, searchLanguages } from '../../src/syntax';
 import { LANGUAGES } from '../../src/syntax/registry';
+import { getContrastRatio } from '../support/getContrastRatio';
 
 function listNames(query) {
   return searchLanguages(query).map(language => language.name);
-}
-
-function computeLuminance(color) {
-  const [red, green, blue] = color
-    .match(/\w\w/g)
-    .map(hex => parseInt(hex, 16) / 255)
-    .map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
 function listReachableRules(root) {
@@ -97,10 +90,10 @@ describe('findLanguageKeyByFileName', () => {
 });
 
 describe('language definitions', () => {
+  const patterns = LANGUAGES.flatMap(({ grammar }) => listReachableRules(grammar)).map(rule => rule.pattern);
+
   it.each(['#0d1117', '#161b22', '#21262d'])('have colors with a contrast of at least 3:1 on %s', background => {
-    const failures = LANGUAGES.filter(
-      ({ color }) => (computeLuminance(color) + 0.05) / (computeLuminance(background) + 0.05) < 3,
-    );
+    const failures = LANGUAGES.filter(({ color }) => getContrastRatio(color, background) < 3);
     expect(failures.map(language => language.key)).toEqual([]);
   });
 
@@ -110,12 +103,10 @@ describe('language definitions', () => {
   });
 
   it('use no unbounded lazy loop over one character, which is quadratic on Hermes', () => {
-    const patterns = LANGUAGES.flatMap(({ grammar }) => listReachableRules(grammar)).map(rule => rule.pattern);
     expect(patterns.filter(pattern => /(?:[.\]]|\\\w)[*+]\?/.test(String(pattern)))).toEqual([]);
   });
 
   it('use only sticky regular expressions in rules', () => {
-    const patterns = LANGUAGES.flatMap(({ grammar }) => listReachableRules(grammar)).map(rule => rule.pattern);
     expect(patterns.filter(pattern => typeof pattern !== 'string' && !pattern.sticky)).toEqual([]);
   });
 });

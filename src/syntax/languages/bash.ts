@@ -15,6 +15,11 @@ import type { Grammar, LanguageDefinition, Rule } from '../types';
 // Options, paths and globs are single words.
 const WORD_CHARACTERS = '-+./:,@%~^*?#';
 
+// Common commands whose names start no line of prose or of another language.
+const COMMAND_NAMES = `adb apt apt-get aws brew cargo chmod chown composer conda curl dnf docker docker-compose dotnet
+  ffmpeg flutter gcloud gh git helm journalctl kubectl mkdir mvn npm npx nvm openssl pip pip3 pnpm psql rsync rustup scp
+  ssh ssh-keygen sudo systemctl tar terraform tmux unzip uv wget xcrun yarn yum`.split(/\s+/);
+
 const ESCAPE: Rule = { ...BACKSLASH_ESCAPE, type: 'plain' };
 const INTEGER: Rule = { triggers: DIGITS, pattern: /\d+(?![^\s;)\]])/y, type: 'number' };
 const VARIABLES: Rule[] = [
@@ -155,10 +160,13 @@ export const bash: LanguageDefinition<'bash'> = {
   },
   detection: {
     strong: [
-      /^\s*(?:if|elif|while) (?:! )?\[\[? |; (?:then|do)$|^\s*(?:fi|esac|done)$/m,
-      /^(?:\$ )?(?:sudo|git|docker|docker-compose|kubectl|helm|npm|npx|yarn|pnpm|pip3?|brew|apt|apt-get|curl|wget|ssh|ssh-keygen|scp|rsync|tar|chmod|chown|mkdir|systemctl|journalctl|ffmpeg|openssl|aws|gcloud|cargo|adb|xcrun) +[\w"'$./~+-]/m,
-      /^\s*(?:\$ )?(?:find|grep|sed|awk|ls|rm|cp|mv|ln|du|df|ps|lsof|kill|cat|tail|head|cd|set|source|python3?) +(?:--?[a-zA-Z\d]|[./~]|["']?\$)/m,
-      /\| *(?:grep|awk|sed|xargs|sort|uniq|head|tail|wc|cut|tr|tee|jq)(?: |$)/m,
+      /^\s*(?:if|elif|while) (?:! )?\[\[? |; (?:then|do|done|fi)$|^\s*(?:fi|esac|done)$/m,
+      new RegExp(`^(?:\\$ )?(?:${COMMAND_NAMES.join('|')}) +(?:[\\w"'$./~+-]|\\{\\{)`, 'm'),
+      /^(?:\$ )?(?:\.\/[\w./-]+(?: |$)|go (?:build|get|install|mod|run|test)\b|bundle (?:exec|install)|defaults write|ps aux)/m,
+      // The first line after any comments is some command with an option: `pg_dump -Fc app`.
+      /^(?:#.*\n)*(?:\$ )?(?!return )[a-z][\w-]+(?: [\w./~][^\s(),]*){0,4} --?[A-Za-z]/,
+      /^\s*(?:\$ )?(?:find|grep|sed|awk|ls|rm|cp|mv|ln|du|df|ps|lsof|kill|cat|tail|head|cd|set|source|python3?) +(?:--?[a-zA-Z\d]|[./~]|["']?\$)|^(?:grep|sed|awk) ["']/m,
+      /\| *(?:grep|awk|sed|xargs|sort|uniq|head|tail|wc|cut|tr|tee|jq|less|base64|pbcopy|bash|sh)(?: |$)/m,
       /^\s*(?:export|alias|local|readonly|declare -\w) [\w.-]+=/m,
       /^\s*\w+=["']?(?:\$[({\w]|`)/m,
       /> ?\/dev\/null|2>&1/,
@@ -167,8 +175,10 @@ export const bash: LanguageDefinition<'bash'> = {
       /^\s*echo /m,
       /^\s*echo .*[^;]$/m,
       /^\s*[A-Z_]+=\S/m,
+      /^[A-Z_]+=\w+ [a-z]/m,
+      / && [a-z]+ [\w./-]+(?: |$)/m,
       /"\$[\w{@]/,
-      / --[a-z]+/,
+      / --[a-z]+|\w -[a-z] ["']/,
       /^\s*(?:cd|exit|exec|unset|source) /m,
       /^\w+ ?\(\) ?\{/m,
     ],

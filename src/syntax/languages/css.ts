@@ -11,6 +11,8 @@ export const css: LanguageDefinition<'css'> = {
   detection: {
     strong: [
       /(?:^|[{;])\s*(?:color|background|margin|padding|border|display|font|(?:m..-)?(?:width|height)|position|overflow|content|opacity|transform|transition|animation|flex|grid|(?:text|box|align|justify|line|white|-\w*)-)[\w-]*: ?(?!string|number|boolean)[^;\n]+;/m,
+      // A selector and its first declaration, whatever the property.
+      /^(?:[.#:][a-z][\w-]*|\*|html|body|a|p|div|img|button|input|h[1-6])(?:[ ,.:][^(){};=\n]*)?\{\s*[a-z-]+: ?[^;{}\n]+[;}\n]/m,
       /^@(?:media|font-face|keyframes|charset|tailwind|import (?:url|["']))/m,
     ],
     weak: [/^(?:[.#:*][\w-]*|html|body)[^(){};=\n]*\{$/m, /: ?[\d.]+(?:px|r?em|vh|vw)\b/],

@@ -12,7 +12,7 @@ export const html: LanguageDefinition<'html'> = {
   detection: {
     base: xml.detection,
     strong: [
-      /<!doctype html|<html[\s>]/i,
+      /<!doctype html|<html[\s>]|^<(?:link rel=|iframe |select[ >])/i,
       /^\s*(?:<[^]*)?<(?:head|body|div|span|p|a|ul|li|h[1-6]|table|form|input|button|label|img|script|style|meta|nav|section|header|main|video|template)[\s>]/,
     ],
   },

@@ -20,10 +20,11 @@ export const javascript: LanguageDefinition<'javascript'> = {
     weak: [
       /\b(?:const|let|var) [\w$]+ ?= /,
       /^\s*const [a-z]\w* = [^@]/m,
-      /\) => /,
+      /\) => |\.[a-z]\w*\(\w+ => /,
+      /\b(?:fetch|setTimeout|setInterval|useEffect|useState|JSON\.parse)\(/,
       / [!=]== /,
       /\b(?:window|Math|Object|Array|Promise|process|this)\.[a-z]/,
-      /\.(?:then|forEach|map|filter|push|reduce)\(/,
+      /\.(?:then|forEach|map|filter|push|reduce|sort)\(/,
       JSX_DETECTION_PATTERN,
     ],
   },

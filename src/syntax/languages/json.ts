@@ -22,7 +22,12 @@ export const json: LanguageDefinition<'json'> = {
     ],
   },
   detection: {
-    strong: [/^[\s[]*\{\s*"[^"\n]*" ?:/, /^\s*\[[\s[]*(?:"[^"\n]*"|-?[\d.]+),/],
-    weak: [/^\s*"[^"\n]+" ?: ?["{[\dtfn]/m],
+    // A string can hold code of another language, so a document counts twice. A fragment, or JSONC, counts once.
+    strong: [
+      /^[\s[]*\{\s*"[^"\n]*" ?:/,
+      /^(?=\S)(?:[\s[{]|\/\/.*\n)*"[^"\n]*" ?:/,
+      /^\s*\[[\s[]*(?:"[^"\n]*"|-?[\d.]+),/,
+    ],
+    weak: [/(?:^|[{,])\s*"[^"\n]+" ?: ?["{[\dtfn]/m],
   },
 };

@@ -53,8 +53,9 @@ export const python: LanguageDefinition<'python'> = {
   detection: {
     strong: [
       /^\s*(?:async )?def \w+\(.*\)(?: -> .*)?:(?:$| return| pass)|^class \w+(?:\(.*\))?:$/m,
-      /^from [\w.]+ import |^import [a-z][\w.]* as \w+$|^import (?:os|sys|re|json|time|math|random|argparse|logging|requests)(?:,|$)/m,
+      /^from [\w.]+ import |^import [a-z][\w.]* as \w+$|^import (?:os|sys|re|json|time|math|random|argparse|logging|requests|pdb)(?:[,;]|$)/m,
       /^\s*(?:elif .*|except.*|try|with .* as \w+|for [\w, ()]+ in .*):$/m,
+      /\b(?:pd|np|plt)\.\w+\(|\bre\.(?:compile|findall|match|search|sub)\(|\bos\.(?:environ|path)\b|\bjson\.(?:dump|load)s?\(/,
       /\b__(?:name|init|main|file|all)__\b/,
       /[[({].* for [\w, ]+ in .*[\])}]/,
     ],

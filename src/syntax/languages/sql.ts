@@ -49,8 +49,8 @@ export const sql: LanguageDefinition<'sql'> = {
   },
   detection: {
     strong: [
-      /^\s*SELECT\s+\S/m,
-      /^\s*select\s+(?:distinct )?(?:\*|[\w.]+(?:,|\(|\s+from \w+(?:;|$|\s+where)))/im,
+      /^\s*(?:SELECT|DELETE FROM|TRUNCATE|EXPLAIN|SHOW|PRAGMA)\s+\S/m,
+      /^\s*select\s+(?:distinct )?(?:\*|[\w.]+(?: as \w+)?(?:,|\(|\s+from [\w.]+(?:;|$|(?: \w+)?\s+(?:where|join|order by|limit) )))/im,
       /^\s*(?:create|alter|drop) (?:or replace |unique |temporary )?(?:table|view|index|database|function|procedure|trigger|schema|type|extension|user|sequence|package) /im,
       /^\s*(?:insert into \S+\s*(?:\(|values|select)|delete from \S+(?:;|\s+where)|update \S+\s+set |with (?:recursive )?\w+ as \(|grant \w+.* on )/im,
     ],

@@ -13,7 +13,7 @@ export const typescript: LanguageDefinition<'typescript'> = {
     base: javascript.detection,
     strong: [
       /[\w)]\??: (?:string|number|boolean|void|any|unknown|never)(?:\[\])?(?:[;,)]| [={|])/,
-      /^export (?:interface|type|enum|abstract) |^import type |^declare \w|^type \w+(?:<.*>)? = (?:[{'"]|.*;$)|^interface \w+.*\{\n\s*\w+\??: .*;/m,
+      /^export (?:interface|type|enum|abstract) |^import type |^declare \w|^type \w+(?:<.*>)? = (?:[{'"]|string \||.*;$)|^interface \w+.*\{\n\s*\w+\??: (?:[a-z]|.*;)/m,
       /\b(?:const|let) \w+: [A-Z][\w.]*(?:\[\]|<.*>) = [[({]|\): Promise<|\bas const\b|\b(?:Record|Partial|Omit|Pick|use[A-Z]\w+)<|\bkeyof \w/,
       /\bfunction \w*(?:<.*>\(|\((?:\w+|\{.*\})\??: )|\bconstructor ?\((?:public|private|readonly) |\((?:\w+|\{.*\}): [A-Z]\w*\) => [{(]/,
     ],
