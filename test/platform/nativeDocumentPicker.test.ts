@@ -1,7 +1,22 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { loadNativeServices } from './nativeModules/loadNativeServices';
 
 // iOS rejects with a plain object, not an Error.
 const CANCELLATION = { code: 'OPERATION_CANCELED' };
+
+/** Saves `text`. The native write leaves `writtenText` in the chosen document. */
+async function saveText(platform: 'android' | 'ios', text: string, writtenText: string) {
+  const { cachesDirectory, documentPicker, fsModule, pickerModule } = loadNativeServices(platform);
+  const path = join(cachesDirectory, 'source.json');
+  const uri = join(cachesDirectory, 'document.json');
+  writeFileSync(path, text);
+  writeFileSync(uri, writtenText);
+  pickerModule.writeDocuments.mockResolvedValue([{ uri, error: null }]);
+
+  const outcome = await documentPicker.saveFile({ path, name: 'library.json', mimeType: 'application/json' });
+  return { outcome, fsModule, documentText: readFileSync(uri, 'utf8') };
+}
 
 describe('pickDocuments', () => {
   it('resolves the name and size of each document', async () => {
@@ -95,7 +110,7 @@ describe.each([
 
   it('opens the dialog with an encoded URI, the name and the type, and keeps the source', async () => {
     const { documentPicker, pickerModule } = loadNativeServices(platform);
-    pickerModule.writeDocuments.mockResolvedValue([{ error: null }]);
+    pickerModule[dialogMethodName].mockRejectedValue(CANCELLATION);
 
     await documentPicker.saveFile(file);
 
@@ -108,10 +123,9 @@ describe.each([
   });
 
   it('resolves "saved" after the write', async () => {
-    const { documentPicker, pickerModule } = loadNativeServices(platform);
-    pickerModule.writeDocuments.mockResolvedValue([{ error: null }]);
+    const { outcome } = await saveText(platform, '[1]', '[1]');
 
-    expect(await documentPicker.saveFile(file)).toBe('saved');
+    expect(outcome).toBe('saved');
   });
 
   it('resolves "canceled" when the user cancels', async () => {
@@ -126,5 +140,19 @@ describe.each([
     pickerModule.writeDocuments.mockResolvedValue([{ error: 'No output stream found for destination file' }]);
 
     await expect(documentPicker.saveFile(file)).rejects.toThrow('No output stream found');
+  });
+});
+
+describe('saveFile over an existing document on Android', () => {
+  it('removes the end of a longer document', async () => {
+    const { documentText } = await saveText('android', '[1]', '[1]2,3]');
+
+    expect(documentText).toBe('[1]');
+  });
+
+  it('does not write a document of the right length again', async () => {
+    const { fsModule } = await saveText('android', '[1]', '[1]');
+
+    expect(fsModule.copyFile).not.toHaveBeenCalled();
   });
 });

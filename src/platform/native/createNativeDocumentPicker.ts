@@ -1,4 +1,6 @@
+import { copyFile, read } from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import type { DocumentPicker, FileSystem } from '../services';
 import { convertFileUriToPath, convertPathToFileUri } from './fileUri';
 
@@ -11,6 +13,18 @@ function ignoreCancellation(error: unknown): [] {
     return [];
   }
   throw error;
+}
+
+/**
+ * From Android 10, `saveDocuments` does not truncate a document that it overwrites, so the end of a longer one would
+ * remain. `copyFile` does truncate, but some cloud providers refuse its write mode, so it runs only when needed.
+ */
+async function removeTrailingBytes(sourcePath: string, byteCount: number, documentUri: string): Promise<void> {
+  // `read` rejects at the end of a file.
+  const trailingByte = await read(documentUri, 1, byteCount, 'base64').catch(() => '');
+  if (trailingByte !== '') {
+    await copyFile(sourcePath, documentUri);
+  }
 }
 
 export function createNativeDocumentPicker(fileSystem: FileSystem): DocumentPicker {
@@ -46,6 +60,9 @@ export function createNativeDocumentPicker(fileSystem: FileSystem): DocumentPick
       const [savedDocument] = await saveDocuments(options).catch(ignoreCancellation);
       if (savedDocument?.error) {
         throw new Error(`Failed to save document "${name}": ${savedDocument.error}`);
+      }
+      if (savedDocument && Platform.OS === 'android') {
+        await removeTrailingBytes(path, await fileSystem.getByteCount(path), savedDocument.uri);
       }
       return savedDocument ? 'saved' : 'canceled';
     },

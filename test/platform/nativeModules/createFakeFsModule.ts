@@ -8,6 +8,7 @@ export function createFakeFsModule(cachesDirectory: string, documentDirectory: s
     mkdir: jest.fn((path: string) => fs.mkdir(path, { recursive: true })),
     writeFile: (path: string, base64: string) => fs.writeFile(path, base64, 'base64'),
     appendFile: jest.fn((path: string, base64: string) => fs.appendFile(path, base64, 'base64')),
+    copyFile: jest.fn((sourcePath: string, targetPath: string) => fs.copyFile(sourcePath, targetPath)),
     stat: (path: string) => fs.stat(path),
     exists: (path: string) => fs.stat(path).then(Boolean, () => false),
     unlink: (path: string) => fs.rm(path, { recursive: true }),
