@@ -132,6 +132,12 @@ it('describes the matched fields with their excerpts', async () => {
   ]);
 });
 
+it('takes the code excerpt from a term that no other field holds', async () => {
+  await createSnippet(repository, { code: 'import sqlalchemy\nquery.join(orders)', tags: ['sqlalchemy'] });
+  const { results } = await searchSnippets(repository, 'join sql');
+  expect(results[0].codeExcerpt).toEqual({ lineNumber: 2, text: 'query.join(orders)' });
+});
+
 it('gives no excerpt for a field without a term', async () => {
   await createSnippet(repository, { description: 'Note' });
   const { results } = await searchSnippets(repository, 'greeting');

@@ -28,4 +28,9 @@ describe('buildDescriptionExcerpt', () => {
   it('joins the lines of the description', () => {
     expect(buildDescriptionExcerpt(' An inner\n\njoin ', ['join'])).toBe('An inner join');
   });
+
+  it('starts at a word when the match is far from the start', () => {
+    const description = 'Lists the revenue of every customer in the last quarter, using an inner join.';
+    expect(buildDescriptionExcerpt(description, ['join'])).toBe('…last quarter, using an inner join.');
+  });
 });

@@ -11,12 +11,20 @@ import { rankSnippets, SEARCH_FIELDS } from './rankSnippets';
 
 interface ResultRow extends SummaryRow, Record<`${SearchField}Matches`, number> {
   description: string;
+  /** The folded text of every field but the code. */
+  metadata: string;
   /** Null unless the code holds a term. */
   code: string | null;
 }
 
 function buildFieldCondition(field: SearchField): string {
   return `EXISTS (SELECT 1 FROM term WHERE instr(search.${field}, term.value))`;
+}
+
+/** A term that only the code holds takes precedence, since the result would otherwise not show it. */
+function selectExcerptTerms(searchTerms: string[], metadata: string): string[] {
+  const codeOnlyTerms = searchTerms.filter(term => !metadata.includes(term));
+  return codeOnlyTerms.length > 0 ? codeOnlyTerms : searchTerms;
 }
 
 async function readResults(
@@ -27,7 +35,7 @@ async function readResults(
   const rows = await executeForIds<ResultRow>(
     transaction,
     `WITH term AS MATERIALIZED (SELECT value FROM json_each(?2))
-     SELECT ${SUMMARY_COLUMNS}, snippet.description,
+     SELECT ${SUMMARY_COLUMNS}, snippet.description, search.metadata,
        ${SEARCH_FIELDS.map(field => `${buildFieldCondition(field)} AS ${field}Matches`).join(', ')},
        iif(${buildFieldCondition('code')}, (SELECT code FROM snippet_code WHERE snippet_row_id = row_id), NULL) AS code
      FROM ${BOUND_SNIPPETS} CROSS JOIN snippet_search AS search ON search.snippet_row_id = row_id
@@ -38,7 +46,7 @@ async function readResults(
   return rows.map(row => ({
     snippet: toSummary(row),
     matchedFields: SEARCH_FIELDS.filter(field => row[`${field}Matches`]),
-    codeExcerpt: row.code === null ? null : buildCodeExcerpt(row.code, searchTerms),
+    codeExcerpt: row.code === null ? null : buildCodeExcerpt(row.code, selectExcerptTerms(searchTerms, row.metadata)),
     descriptionExcerpt: row.descriptionMatches ? buildDescriptionExcerpt(row.description, searchTerms) : null,
   }));
 }
