@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   '@exodus/bytes',
   'jsonc-parser',
   'uuid',
-  'yaml',
 ];
 
 module.exports = {

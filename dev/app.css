@@ -55,3 +55,8 @@ textarea {
   padding: 24px;
   text-align: center;
 }
+
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../src/app/App';
 import type { SnippetInput } from '../../src/domain/snippet';
+import { TAB_ROLE } from '../../src/shared/ui/Touchable';
 import { createFakeRepository } from '../fakes/createFakeRepository';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedSnippets } from './seedSnippets';
@@ -74,6 +75,10 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
+}
+
+export function pressTab(name: string | RegExp) {
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -7,6 +7,7 @@ import { colors } from '../../shared/theme/tokens';
 import { BarButton } from '../../shared/ui/BarButton';
 import { BottomBar } from '../../shared/ui/BottomBar';
 import type { IconName } from '../../shared/ui/Icon';
+import { TAB_ROLE } from '../../shared/ui/Touchable';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Library: 'code_blocks',
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <BarButton
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             icon={TAB_ICONS[tabName]}
             label={messages.common.tabs[tabName]}

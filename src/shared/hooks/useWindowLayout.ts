@@ -23,7 +23,7 @@ export function useWindowLayout(): WindowLayout {
     width,
     height,
     isTablet,
-    isSplit: isTablet && width > height,
+    isSplit: isTablet && width > height && width >= 2 * MIN_REGULAR_WIDTH,
     gutter: width < MIN_REGULAR_WIDTH ? NARROW_GUTTER : REGULAR_GUTTER,
   };
 }

@@ -8,7 +8,8 @@ export function BottomBar({ style, ...props }: ViewProps): ReactElement {
   const bottomInset = useBottomInset();
   return (
     <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <View {...props} style={[styles.row, style]} />
+      {/* A flattened view would lose its role. */}
+      <View {...props} collapsable={false} style={[styles.row, style]} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, CONTENT_PADDING, MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, CONTENT_PADDING, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,23 +32,27 @@ export function Row({
 }: RowProps): ReactElement {
   const color = isDestructive ? colors.destructive : undefined;
   const accessibilityLabel = [label, value, description].filter(Boolean).join(', ');
+  // Beside a value, a label in a large font would break inside its words.
+  const isValueBelow = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const valueText = value !== undefined && (
+    <Text color={colors.secondaryForeground} numberOfLines={2} style={!isValueBelow && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={20} color={color} />}
       {leading}
       <View style={styles.labels}>
         <Text color={color}>{label}</Text>
+        {isValueBelow && valueText}
         {description !== undefined && (
           <Text variant="caption" color={colors.secondaryForeground}>
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color={colors.secondaryForeground} numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isValueBelow && valueText}
       {trailing}
     </>
   );
@@ -84,5 +88,5 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.controlBackground },
   labels: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  trailingValue: { maxWidth: '55%', textAlign: 'right' },
 });

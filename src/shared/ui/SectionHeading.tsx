@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../i18n/formatNumber';
-import { colors, corners, spacing } from '../theme/tokens';
+import { colors, spacing } from '../theme/tokens';
+import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 
 interface SectionHeadingProps {
@@ -15,13 +15,7 @@ export function SectionHeading({ title, count }: SectionHeadingProps): ReactElem
       <Text variant="caption" color={colors.secondaryForeground} style={styles.title}>
         {title}
       </Text>
-      {count !== undefined && (
-        <View style={styles.badge}>
-          <Text variant="caption" color={colors.secondaryForeground} style={styles.title}>
-            {formatNumber(count)}
-          </Text>
-        </View>
-      )}
+      {count !== undefined && <CountBadge count={count} />}
     </View>
   );
 }
@@ -29,5 +23,4 @@ export function SectionHeading({ title, count }: SectionHeadingProps): ReactElem
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2, paddingBottom: 8 },
   title: { fontWeight: '600', letterSpacing: 0.4, textTransform: 'uppercase' },
-  badge: { ...corners.full, paddingHorizontal: 7, backgroundColor: colors.controlBackground },
 });

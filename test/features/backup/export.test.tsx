@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
-import { createTestServices, pressButton, pressControl, renderApp, renderLibrary } from '../../support/renderApp';
+import {
+  createTestServices,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  renderLibrary,
+} from '../../support/renderApp';
 import { seedSnippets } from '../../support/seedSnippets';
 import { renderSettings } from '../settings/renderSettings';
 
@@ -44,7 +51,7 @@ describe('export', () => {
     const { shareSheet } = await renderLibrary([{ title: 'Starred' }, { title: 'Other' }]);
     await pressButton('Add to favorites: Starred');
     await pressControl('checkbox', 'Favorites');
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     await pressButton('Export JSON');
 
@@ -103,10 +110,10 @@ describe('backup', () => {
   it('shows the age of the last backup whenever the tab is opened', async () => {
     await renderSettings([{}]);
     await pressButton('Backup, Never');
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     advanceDays(12);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(screen.getByRole('button', { name: 'Backup, 12 days ago' })).toBeOnTheScreen();
   });

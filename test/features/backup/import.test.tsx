@@ -7,7 +7,7 @@ import {
   flushUpdates,
   pressBackButton,
   pressButton,
-  pressControl,
+  pressTab,
   renderLibrary,
 } from '../../support/renderApp';
 import { getCountLabels, pickFile, readLibraryTitles, renderSettings } from '../settings/renderSettings';
@@ -84,20 +84,20 @@ describe('Import JSON', () => {
     const snippets = buildFileSnippets(800);
     const collections = [{ name: 'Shell', snippetIds: snippets.map(snippet => snippet.id) }];
     const services = await renderLibrary([]);
-    await pressControl('tab', 'Collections');
-    await pressControl('tab', 'Search');
+    await pressTab('Collections');
+    await pressTab('Search');
     await enterText('Search snippets', 'echo');
     await advanceTime(SEARCH_DELAY_MS);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     await pickFile(services, 'Import JSON', buildFileText({ snippets, collections }));
     await pressButton('Done');
 
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
     expect(screen.getByRole('heading', { name: /^Snippets/ })).toHaveTextContent('Snippets800');
-    await pressControl('tab', 'Collections');
+    await pressTab('Collections');
     expect(screen.getByLabelText('Shell, 800 snippets')).toBeOnTheScreen();
-    await pressControl('tab', 'Search');
+    await pressTab('Search');
     expect(screen.getByText('800 results')).toBeOnTheScreen();
   });
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, enterText, pressButton, pressControl, renderLibrary } from '../../support/renderApp';
+import { advanceTime, enterText, pressButton, pressControl, pressTab, renderLibrary } from '../../support/renderApp';
 import { getCountLabels, moveSlider, pickFile, readLibraryTitles, renderSettings } from '../settings/renderSettings';
 import { buildFileSnippets, buildFileText } from './operations/createOperationServices';
 
@@ -31,7 +31,7 @@ async function renderSettingsWithPendingUndo() {
   await pressControl('checkbox', /^Stored, /);
   await pressButton('Delete');
   await pressButton('Delete');
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
   return services;
 }
@@ -181,7 +181,7 @@ describe('Delete all data', () => {
     await renderSettings(STORED_SNIPPETS);
 
     await deleteAllData();
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     expect(screen.getByText('No snippets yet')).toBeOnTheScreen();
   });

@@ -7,6 +7,7 @@ import {
   PHONE,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   renderLibrary,
   TABLET_LANDSCAPE,
@@ -27,7 +28,7 @@ async function renderCollections(windowSize = PHONE) {
     { title: 'Tunnel' },
   ]);
   await renderApp(services, windowSize);
-  await pressControl('tab', 'Collections');
+  await pressTab('Collections');
   return services;
 }
 
@@ -41,7 +42,7 @@ describe('grid', () => {
   it('shows the empty state without collections', async () => {
     await renderLibrary([]);
 
-    await pressControl('tab', 'Collections');
+    await pressTab('Collections');
 
     expect(screen.getByText('Group snippets by project, language or topic.')).toBeOnTheScreen();
   });
@@ -58,7 +59,7 @@ describe('grid', () => {
       await repository.collections.createCollection({ name: `Project ${number}`, color: '#58a6ff' });
     }
 
-    await pressControl('tab', 'Collections');
+    await pressTab('Collections');
 
     expect(screen.getByText('Project 1')).toBeOnTheScreen();
     expect(screen.queryByText('Project 100')).toBeNull();
@@ -158,7 +159,7 @@ describe('detail', () => {
 
   it('opens from the detail of a snippet that was just added to a new collection', async () => {
     await renderCollections();
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
     await pressButton('Select snippets');
     await pressControl('checkbox', 'Tunnel, Python');
     await pressButton('Add to collection');

@@ -9,6 +9,7 @@ import {
   pressBackButton,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   TABLET_LANDSCAPE,
 } from '../../support/renderApp';
@@ -144,7 +145,7 @@ describe('resuming', () => {
     await services.repository.collections.createCollection({ name: 'Work', color: '#58a6ff' });
     await services.repository.drafts.saveDraft(null, buildDraft({ title: 'Resumed' }));
     await renderApp(services, size);
-    await pressControl('tab', /Collections/);
+    await pressTab(/Collections/);
     await pressButton(/^Work/);
     await pressNewSnippet();
 

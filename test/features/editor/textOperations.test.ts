@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getCaretPosition, moveCaretLeft, moveCaretRight } from '../../../src/features/editor/text/caret';
+import { getCaretPosition, moveCaretLeft, moveCaretRight } from '../../../src/domain/text/caret';
 import { type CodeState, createCodeState, selectRange } from '../../../src/features/editor/text/codeState';
 import {
   appendText,

@@ -6,6 +6,7 @@ import {
   PHONE,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   TABLET_PORTRAIT,
 } from '../../support/renderApp';
@@ -24,7 +25,7 @@ async function renderTaggedLibrary(tabName: string, windowSize = PHONE) {
   ]);
   await repository.snippets.setFavorite([reportId], true);
   await renderApp(services, windowSize);
-  await pressControl('tab', tabName);
+  await pressTab(tabName);
 }
 
 function getLabels(role: string, name?: RegExp) {
@@ -43,7 +44,7 @@ describe('suggestions', () => {
     await pressButton('Copy: Migrate');
     await pressButton('Copy: Report');
 
-    await pressControl('tab', 'Search');
+    await pressTab('Search');
 
     expect(getListedTitles()).toEqual(['Report', 'Migrate']);
   });
@@ -153,8 +154,8 @@ describe('a link in the detail', () => {
     await pressButton('Search by tag postgres');
     await enterQuery('dump');
 
-    await pressControl('tab', 'Library');
-    await pressControl('tab', 'Search');
+    await pressTab('Library');
+    await pressTab('Search');
 
     expect(getListedTitles()).toEqual(['Dump']);
   });
@@ -179,7 +180,7 @@ describe('after a tag changes', () => {
   };
 
   async function changeBackupTag(changeName: keyof typeof tagChanges) {
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Tags and categories');
     await pressButton('backup, 1 snippet');
     await tagChanges[changeName]();
@@ -187,7 +188,7 @@ describe('after a tag changes', () => {
 
   async function returnToSearch() {
     await pressButton('Back');
-    await pressControl('tab', 'Search');
+    await pressTab('Search');
   }
 
   it.each(['rename', 'merge', 'delete'] as const)('%s drops the filter on the old name', async changeName => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { FakeDatabase } from '../../fakes/createFakeDatabase';
 import { getListedTitles } from '../../support/getListedTitles';
-import { advanceTime, flushUpdates, pressButton, pressControl, TABLET_LANDSCAPE } from '../../support/renderApp';
+import { advanceTime, flushUpdates, pressButton, pressTab, TABLET_LANDSCAPE } from '../../support/renderApp';
 import { countSearches, enterQuery, getMarkedTexts, RANKING_SQL, renderSearch } from './searchSupport';
 
 const SNIPPETS = [{ title: 'kafka' }, { title: 'kanban' }, { title: 'alpaca' }];
@@ -166,7 +166,7 @@ describe('requests', () => {
   it('does not search again after a write while the tab is hidden', async () => {
     const { database } = await renderSearch(SNIPPETS);
     await enterQuery('ka');
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     await pressButton('Pin: kafka');
 
@@ -240,6 +240,6 @@ describe('result', () => {
 
     await pressButton('kafka, Python');
 
-    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('kafka, Python');
+    expect(screen.getByRole('button', { name: 'kafka, Python' })).toBeSelected();
   });
 });

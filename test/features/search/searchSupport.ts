@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../../src/shared/theme/tokens';
 import type { FakeDatabase } from '../../fakes/createFakeDatabase';
-import { enterText, flushUpdates, pressButton, pressControl, renderLibrary } from '../../support/renderApp';
+import { enterText, flushUpdates, pressButton, pressControl, pressTab, renderLibrary } from '../../support/renderApp';
 
 export const RANKING_SQL = /^WITH matched/;
 
 export async function renderSearch(...args: Parameters<typeof renderLibrary>) {
   const services = await renderLibrary(...args);
-  await pressControl('tab', 'Search');
+  await pressTab('Search');
   return services;
 }
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, flushUpdates, pressControl, renderApp } from '../../support/renderApp';
+import { advanceTime, flushUpdates, pressTab, renderApp } from '../../support/renderApp';
 import { moveSlider, renderSettings } from './renderSettings';
 
 const SAVE_DELAY_MS = 300;
@@ -70,7 +70,7 @@ describe('font size', () => {
     await waitForSave();
 
     await renderApp(services);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(getFontSizeControl()).toHaveAccessibilityValue({ text: '20 pt' });
   });

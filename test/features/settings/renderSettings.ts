@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { SnippetInput } from '../../../src/domain/snippet';
 import { getListedTitles } from '../../support/getListedTitles';
-import { pressButton, pressControl, renderLibrary, type TestServices } from '../../support/renderApp';
+import { pressButton, pressTab, renderLibrary, type TestServices } from '../../support/renderApp';
 
 /** Starts the app on a library of these snippets, and opens the Settings tab. */
 export async function renderSettings(inputs: Partial<SnippetInput>[] = []) {
   const services = await renderLibrary(inputs);
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   return services;
 }
 
 /** Opens the Library tab. */
 export async function readLibraryTitles() {
-  await pressControl('tab', 'Library');
+  await pressTab('Library');
   return getListedTitles().sort();
 }
 

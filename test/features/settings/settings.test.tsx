@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../../package.json';
 import { getListedTitles } from '../../support/getListedTitles';
-import { createTestServices, pressButton, pressControl, renderApp, type TestServices } from '../../support/renderApp';
+import {
+  createTestServices,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+  type TestServices,
+} from '../../support/renderApp';
 import { renderSettings } from './renderSettings';
 
 async function chooseOption(rowName: string, optionName: string) {
@@ -19,7 +26,7 @@ describe('accent color', () => {
     await renderSettings();
 
     await pressControl('radio', 'Violet');
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     expect(screen.getByRole('button', { name: 'New snippet' })).toHaveStyle({ backgroundColor: '#bc9cff' });
   });
@@ -29,7 +36,7 @@ describe('accent color', () => {
     await pressControl('radio', 'Violet');
 
     await restartApp(services);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(screen.getByRole('radio', { name: 'Violet' })).toBeChecked();
   });
@@ -40,7 +47,7 @@ describe('library defaults', () => {
     await renderSettings([{}]);
 
     await chooseOption('Default view, Grid', 'List');
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     expect(screen.getByRole('radio', { name: 'List' })).toBeChecked();
   });
@@ -49,7 +56,7 @@ describe('library defaults', () => {
     await renderSettings([{ title: 'apple' }, { title: 'cherry' }]);
 
     await chooseOption('Default sort, Recent', 'Title A–Z');
-    await pressControl('tab', 'Library');
+    await pressTab('Library');
 
     expect(getListedTitles()).toEqual(['apple', 'cherry']);
   });
@@ -62,7 +69,7 @@ describe('library defaults', () => {
     await chooseOption(rowName, optionName);
 
     await restartApp(services);
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(screen.getByRole('button', { name: expectedRowName })).toBeOnTheScreen();
   });
@@ -80,7 +87,7 @@ describe('language', () => {
 
     await renderApp(services);
 
-    expect(screen.getByRole('tab', { name: expectedLabel })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
   it('translates the screen at once', async () => {

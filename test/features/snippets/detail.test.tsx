@@ -195,6 +195,17 @@ describe('placeholders', () => {
     expect(clipboard.text).toBe('ssh -p 22 user@staging');
   });
 
+  it('keeps a typed "--" that iOS turns into a dash', async () => {
+    const { clipboard } = await renderDetail({ code: 'git push {{flag}}' });
+    await pressButton('Fill in and copy');
+    await enterText('flag', '-');
+    await enterText('flag', '—');
+
+    await pressButton('Copy');
+
+    expect(clipboard.text).toBe('git push --');
+  });
+
   it('counts a filled copy as a copy', async () => {
     await renderDetail({ code });
     await pressButton('Fill in and copy');

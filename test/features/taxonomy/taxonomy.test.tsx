@@ -6,6 +6,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   renderLibrary,
   resizeWindow,
@@ -13,9 +14,9 @@ import {
 import { seedSnippets } from '../../support/seedSnippets';
 
 async function openTaxonomy(tabName: string) {
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton('Tags and categories');
-  await pressControl('tab', tabName);
+  await pressTab(tabName);
 }
 
 async function renderTaxonomy(tabName: string) {

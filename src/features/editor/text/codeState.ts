@@ -1,7 +1,7 @@
 import type { TextRange } from '../../../domain/search';
-import { createCaret } from './caret';
+import { createCaret } from '../../../domain/text/caret';
+import { applyEdit, getInsertionEnd, type TextEdit } from '../../../domain/text/textEdit';
 import { toInputRange, toInputText } from './inputText';
-import { applyEdit, getInsertionEnd, type TextEdit } from './textEdit';
 import { pushEdit } from './undoStack';
 
 export interface CodeState {

@@ -1,9 +1,9 @@
 import type { TextRange } from '../../../domain/search';
-import { createCaret } from './caret';
+import { createCaret } from '../../../domain/text/caret';
+import { createEdit, invertEdit } from '../../../domain/text/textEdit';
 import { type CodeState, commitEdit, recordEdit, selectRange } from './codeState';
 import { detectIndentUnit, type IndentationChange } from './indentation';
 import { detectLineBreak, toCodeRange } from './inputText';
-import { createEdit, invertEdit } from './textEdit';
 
 function getSelection({ code, inputSelection }: CodeState): TextRange {
   return toCodeRange(code, inputSelection);

@@ -1,6 +1,6 @@
 import type { TextRange } from '../../../domain/search';
-import { findLineEnd, findLineStart } from './caret';
-import { createEdit, type TextEdit } from './textEdit';
+import { findLineEnd, findLineStart } from '../../../domain/text/caret';
+import { createEdit, type TextEdit } from '../../../domain/text/textEdit';
 
 const TAB = '\t';
 const TWO_SPACES = '  ';

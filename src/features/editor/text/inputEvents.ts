@@ -1,10 +1,10 @@
 import type { TextRange } from '../../../domain/search';
-import { createCaret } from './caret';
+import { createCaret } from '../../../domain/text/caret';
+import { revertSmartPunctuation } from '../../../domain/text/smartPunctuation';
+import { createEdit, findEdit, getInsertionEnd, type TextEdit } from '../../../domain/text/textEdit';
 import { type CodeState, commitEdit, recordEdit } from './codeState';
 import { getIndentation } from './indentation';
 import { detectLineBreak, toCodeRange, toInputText } from './inputText';
-import { revertSmartPunctuation } from './smartPunctuation';
-import { createEdit, findEdit, getInsertionEnd, type TextEdit } from './textEdit';
 
 function correctTypedText(code: string, edit: TextEdit, hasSmartPunctuation: boolean): string {
   if (edit.insertedText === '\n') {

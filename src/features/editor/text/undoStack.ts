@@ -1,4 +1,4 @@
-import { getInsertionEnd, type TextEdit } from './textEdit';
+import { getInsertionEnd, type TextEdit } from '../../../domain/text/textEdit';
 
 const MAX_EDIT_COUNT = 200;
 /** In UTF-16 units: five times the longest valid code. */

@@ -26,6 +26,8 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
     () =>
       navigation.addListener('tabPress', () => {
         if (navigation.isFocused()) {
+          // Android Back hides the keyboard but keeps the focus, and `focus` alone then does nothing.
+          inputRef.current?.blur();
           inputRef.current?.focus();
         }
       }),

@@ -31,7 +31,8 @@ export function SplitView({ children }: PropsWithChildren): ReactElement {
         <Layer isActive={!isListCovered} style={styles.pane}>
           {children}
         </Layer>
-        {isTablet && (
+        {/* An open snippet also stays open when a tablet's window is resized to the width of a phone. */}
+        {(isTablet || isDetailVisible) && (
           <Layer
             isActive={isDetailVisible}
             style={[

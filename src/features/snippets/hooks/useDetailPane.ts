@@ -6,7 +6,7 @@ import { type SnippetTarget, type SplitViewParams, useStackNavigation } from '..
 type SplitViewParamList = Record<string, SplitViewParams | undefined>;
 
 interface DetailPane {
-  /** The snippet in the pane. It is undefined on a phone, where the detail is a screen of its own. */
+  /** The snippet in the pane. A phone opens the detail as a screen of its own instead. */
   detail: SnippetTarget | undefined;
   openDetail(target: SnippetTarget): void;
   closeDetail(): void;
@@ -25,5 +25,5 @@ export function useDetailPane(): DetailPane {
   );
   const closeDetail = useCallback(() => setParams({ detail: undefined }), [setParams]);
 
-  return { detail: isTablet ? params?.detail : undefined, openDetail, closeDetail };
+  return { detail: params?.detail, openDetail, closeDetail };
 }

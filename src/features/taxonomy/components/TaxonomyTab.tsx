@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../../i18n/formatNumber';
+import { StyleSheet } from 'react-native';
 import { useAccent } from '../../../shared/theme/accent';
-import { colors, corners, MAX_BAR_FONT_SCALE, spacing } from '../../../shared/theme/tokens';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../../shared/theme/tokens';
+import { CountBadge } from '../../../shared/ui/CountBadge';
 import { Text } from '../../../shared/ui/Text';
-import { Touchable } from '../../../shared/ui/Touchable';
+import { TAB_ROLE, Touchable } from '../../../shared/ui/Touchable';
 
 interface TaxonomyTabProps {
   title: string;
@@ -20,7 +20,7 @@ export function TaxonomyTab({ title, entryCount, isSelected, onPress }: Taxonomy
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={title}
       aria-selected={isSelected}
       onPress={onPress}
@@ -29,13 +29,7 @@ export function TaxonomyTab({ title, entryCount, isSelected, onPress }: Taxonomy
       <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </Text>
-      {entryCount !== undefined && (
-        <View style={styles.badge}>
-          <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {formatNumber(entryCount)}
-          </Text>
-        </View>
-      )}
+      {entryCount !== undefined && <CountBadge count={entryCount} />}
     </Touchable>
   );
 }
@@ -49,5 +43,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: colors.separator,
   },
-  badge: { ...corners.full, paddingHorizontal: 7, backgroundColor: colors.controlBackground },
 });

@@ -26,7 +26,7 @@ export function TaxonomyScreen({ navigation }: StackScreenProps<'Taxonomy'>): Re
     <Screen>
       <Header title={taxonomy.title} onBack={navigation.goBack} />
       <View style={styles.column}>
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" collapsable={false} style={styles.tabs}>
           {TAXONOMY_KINDS.map(kind => (
             <TaxonomyTab
               key={kind}

@@ -1,5 +1,5 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useCodeFont } from '../../theme/codeFont';
 import { colors } from '../../theme/tokens';
 import { VirtualList } from '../VirtualList';
@@ -57,6 +57,24 @@ export const CodeList = memo(function CodeListView({
   const contentHeight = isWrapped ? Math.max(wrappedHeight, unwrappedHeight) : unwrappedHeight;
   const size = maxHeight === undefined ? styles.fill : { height: Math.min(contentHeight, maxHeight) };
 
+  const scrollViewRef = useRef<ScrollView>(null);
+  // Android keeps the horizontal offset when wrapping narrows the content.
+  useEffect(() => {
+    if (isWrapped) {
+      scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    }
+  }, [isWrapped]);
+
+  function revealFirstMark({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const line = lines.at(focusedLineIndex);
+    const range = line?.markedRanges?.at(0);
+    if (line && range && !isWrapped) {
+      const endColumn = getMaxColumnCount(joinTokens(line.tokens).slice(0, range.end));
+      const markEnd = getLineWidth(gutterColumnCount, endColumn, font);
+      scrollViewRef.current?.scrollTo({ x: Math.max(markEnd - layout.width, 0), animated: false });
+    }
+  }
+
   function renderLine(content: CodeLineContent, lineIndex: number): ReactElement {
     const line = (
       <CodeLine
@@ -79,7 +97,9 @@ export const CodeList = memo(function CodeListView({
   return (
     <View style={[styles.container, size]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
+        onLayout={revealFirstMark}
         scrollEnabled={!isWrapped}
         alwaysBounceHorizontal={false}
         keyboardShouldPersistTaps="handled"

@@ -2,9 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ValidationError } from '../../../domain/validationProblem';
 import { formatWriteError } from '../../../i18n/formatWriteError';
 import { useMessages } from '../../../i18n/useMessages';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useIsHeightCompact } from '../../hooks/useIsHeightCompact';
 import { useLibraryMutation } from '../../hooks/useLibraryMutation';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TextButton } from '../TextButton';
@@ -13,9 +12,6 @@ import { VERBATIM_INPUT_PROPS } from '../TextInput';
 import { Dialog } from './Dialog';
 import type { OverlayTitleProps } from './OverlayContent';
 import { useCurrentOverlay } from './OverlayLayer';
-
-/** With less height above the keyboard, as on a phone in landscape, the footer would hide the field. */
-const MIN_REGULAR_HEIGHT = 280;
 
 interface NameDialogProps extends OverlayTitleProps {
   initialName: string;
@@ -42,7 +38,7 @@ export function NameDialog({
 }: NameDialogProps): ReactElement {
   const messages = useMessages();
   const { close } = useCurrentOverlay();
-  const isCompact = useWindowLayout().height - useKeyboardHeight() < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsHeightCompact();
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -76,7 +72,7 @@ export function NameDialog({
   );
 
   return (
-    <Dialog title={title} subtitle={isCompact ? undefined : subtitle} footer={!isCompact && footer}>
+    <Dialog title={title} subtitle={subtitle} footer={footer}>
       <TextField
         {...(isVerbatim && VERBATIM_INPUT_PROPS)}
         autoFocus

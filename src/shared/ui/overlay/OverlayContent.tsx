@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsHeightCompact } from '../../hooks/useIsHeightCompact';
 import { colors, spacing } from '../../theme/tokens';
 import { Text } from '../Text';
 
@@ -12,13 +13,14 @@ export interface OverlayTitleProps {
 }
 
 export function OverlayTitle({ title, subtitle }: OverlayTitleProps): ReactElement {
+  const isCompact = useIsHeightCompact();
   useAnnouncement(title);
   return (
     <View style={styles.titles}>
       <Text role="heading" variant="heading" numberOfLines={3}>
         {title}
       </Text>
-      {subtitle !== undefined && (
+      {subtitle !== undefined && !isCompact && (
         <Text variant="caption" color={colors.secondaryForeground} numberOfLines={2}>
           {subtitle}
         </Text>
@@ -33,12 +35,13 @@ export interface OverlayBodyProps {
    * does not scroll, for children that hold a virtualized list.
    */
   layout?: 'form' | 'rows' | 'list';
-  /** Buttons that stay visible while the body scrolls. */
+  /** Buttons that stay visible while the body scrolls. They give way to a field when the height is compact. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 export function OverlayBody({ layout = 'form', footer, children }: OverlayBodyProps): ReactElement {
+  const isCompact = useIsHeightCompact();
   return (
     <>
       {layout === 'list' ? (
@@ -53,7 +56,7 @@ export function OverlayBody({ layout = 'form', footer, children }: OverlayBodyPr
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && !isCompact ? <View style={styles.footer}>{footer}</View> : null}
     </>
   );
 }

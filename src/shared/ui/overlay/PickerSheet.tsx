@@ -78,6 +78,7 @@ export function PickerSheet({
   const name = query.trim();
   const canCreate = createOption !== undefined && name !== '' && !hasLabel(options, name);
   const createFromQuery = canCreate && !creation.isPending ? () => creation.mutate(name) : undefined;
+  const noMatchMessage = canCreate ? undefined : messages.common.noMatch(name);
 
   return (
     <Sheet
@@ -102,7 +103,7 @@ export function PickerSheet({
           options={filterOptions(name)}
           selectedValues={selectedValues}
           isMultiple={isMultiple}
-          emptyMessage={name === '' ? emptyMessage : messages.common.noMatch(name)}
+          emptyMessage={name === '' ? emptyMessage : noMatchMessage}
           onSelect={selectValue}
         />
       )}

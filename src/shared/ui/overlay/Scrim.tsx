@@ -30,12 +30,20 @@ export function Scrim({ isDismissible, children }: ScrimProps): ReactElement {
 
   return (
     <View
+      collapsable={false}
       onAccessibilityEscape={dismissOverlay}
       style={[styles.fill, { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right, paddingBottom }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
         {isDismissible && (
-          <Pressable role="button" aria-label={messages.common.close} onPress={close} style={styles.fill} />
+          // Without `onAccessibilityTap`, VoiceOver taps the scrim's center, which lies under the overlay.
+          <Pressable
+            role="button"
+            aria-label={messages.common.close}
+            onPress={close}
+            onAccessibilityTap={close}
+            style={styles.fill}
+          />
         )}
       </Animated.View>
       {children}

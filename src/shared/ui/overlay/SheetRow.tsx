@@ -12,7 +12,9 @@ type SheetRowProps = Omit<ComponentProps<typeof Row>, 'style' | 'trailing'>;
 export function SheetRow(props: SheetRowProps): ReactElement {
   const accent = useAccent();
   const isChecked = props['aria-checked'] === true;
-  const radioIndicator = isChecked ? <Icon name="check" color={accent.color} /> : null;
+  const radioIndicator = props.role === 'radio' && (
+    <Icon name="check" color={isChecked ? accent.color : 'transparent'} />
+  );
   const indicator = props.role === 'checkbox' ? <CheckIndicator isChecked={isChecked} /> : radioIndicator;
 
   return <Row {...props} trailing={indicator} style={styles.row} />;

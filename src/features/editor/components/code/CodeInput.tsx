@@ -46,7 +46,7 @@ export function CodeInput({ autoFocus }: { autoFocus?: boolean }): ReactElement 
         }
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
-        style={[font.textStyle, styles.input]}
+        style={[font.textStyle, styles.input, Platform.OS === 'android' && styles.naturalLineHeight]}
       />
       {!isEditing && !isEmpty && <HighlightedCode />}
     </View>
@@ -54,6 +54,8 @@ export function CodeInput({ autoFocus }: { autoFocus?: boolean }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  // Android drops a custom line height whenever `selection` is set, so the lines would jump.
+  naturalLineHeight: { lineHeight: undefined },
   container: { flex: 1, backgroundColor: colors.editorBackground },
   input: { flex: 1, padding: CODE_PADDING, textAlign: 'left', textAlignVertical: 'top', writingDirection: 'ltr' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { getCaretPosition } from '../../../../domain/text/caret';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useBackButton } from '../../../../shared/hooks/useBackButton';
 import { colors, CONTENT_PADDING, spacing } from '../../../../shared/theme/tokens';
@@ -11,7 +12,6 @@ import { TextButton } from '../../../../shared/ui/TextButton';
 import { LanguageLabel } from '../../../snippets/components/LanguageLabel';
 import { useCodeEditor, useCodeState } from '../../hooks/useCodeEditor';
 import { useEditorForm } from '../../hooks/useEditorForm';
-import { getCaretPosition } from '../../text/caret';
 import { CodeInput } from './CodeInput';
 import { PasteButton } from './PasteButton';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { createCaret, getCaretPosition, getLineOffset } from '../../../../domain/text/caret';
 import { CodeList } from '../../../../shared/ui/code/CodeList';
 import { tokenizeForDisplay } from '../../../../shared/ui/code/tokenizeForDisplay';
 import { useCodeEditor, useCodeState } from '../../hooks/useCodeEditor';
-import { createCaret, getCaretPosition, getLineOffset } from '../../text/caret';
 import { selectRange } from '../../text/codeState';
 
 /** Covers the input, and puts its caret where the user taps. Screen readers skip it and reach the input itself. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { moveCaretLeft, moveCaretRight } from '../../../../domain/text/caret';
 import { useMessages } from '../../../../i18n/useMessages';
 import { BottomBar } from '../../../../shared/ui/BottomBar';
 import { useCodeEditor } from '../../hooks/useCodeEditor';
-import { moveCaretLeft, moveCaretRight } from '../../text/caret';
 import { changeIndentation, changeSelection, insertText, redoEdit, undoEdit } from '../../text/commands';
 import { indentLines, outdentLines } from '../../text/indentation';
 import { Key } from './Key';

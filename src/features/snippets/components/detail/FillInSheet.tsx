@@ -1,7 +1,8 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { fillPlaceholders, type Placeholder } from '../../../../domain/placeholders';
 import type { Snippet } from '../../../../domain/snippet';
+import { revertSmartPunctuationInChange } from '../../../../domain/text/smartPunctuation';
 import { useMessages } from '../../../../i18n/useMessages';
 import { corners } from '../../../../shared/theme/tokens';
 import { Button } from '../../../../shared/ui/Button';
@@ -40,6 +41,13 @@ export function FillInSheet({ snippet, placeholders }: FillInSheetProps): ReactE
   const previewValues = useDeferredValue(valuesByName);
   const previewLines = useMemo(() => buildPreviewLines(snippet, previewValues), [previewValues, snippet]);
 
+  function changeValue(name: string, text: string): void {
+    setValuesByName(current => {
+      const value = Platform.OS === 'ios' ? revertSmartPunctuationInChange(current.get(name) ?? '', text) : text;
+      return new Map(current).set(name, value);
+    });
+  }
+
   function copyFilledCode(): void {
     copySnippet({ snippetId: snippet.id, text: fillPlaceholders(snippet.code, valuesByName).text });
     close();
@@ -57,7 +65,7 @@ export function FillInSheet({ snippet, placeholders }: FillInSheetProps): ReactE
           label={name}
           placeholder={defaultValue ?? name}
           value={valuesByName.get(name) ?? ''}
-          onChangeText={value => setValuesByName(current => new Map(current).set(name, value))}
+          onChangeText={text => changeValue(name, text)}
         />
       ))}
       <Card style={styles.preview}>

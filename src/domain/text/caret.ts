@@ -1,5 +1,5 @@
-import { countCodePoints } from '../../../domain/codePoints';
-import type { TextRange } from '../../../domain/search';
+import { countCodePoints } from '../codePoints';
+import type { TextRange } from '../search';
 
 const INDIVISIBLE_PAIR = /^(?:\r\n|[\uD800-\uDBFF][\uDC00-\uDFFF])$/;
 

@@ -1,5 +1,5 @@
-import { findLineEnd, findLineStart } from './caret';
-import type { TextEdit } from './textEdit';
+import { createCaret, findLineEnd, findLineStart } from './caret';
+import { applyEdit, findEdit, type TextEdit } from './textEdit';
 
 const STRAIGHT_QUOTES = new Map([
   ['“', '"'],
@@ -29,4 +29,10 @@ export function revertSmartPunctuation(code: string, edit: TextEdit): string {
   }
   const line = code.slice(findLineStart(code, edit.start), findLineEnd(code, edit.start));
   return CJK_CHARACTER.test(line) ? edit.insertedText : asciiText;
+}
+
+/** Returns `newText` with its change from `oldText` reverted as above, for an input that does not track its selection. */
+export function revertSmartPunctuationInChange(oldText: string, newText: string): string {
+  const edit = findEdit(oldText, newText, createCaret(oldText.length));
+  return applyEdit(oldText, { ...edit, insertedText: revertSmartPunctuation(oldText, edit) });
 }

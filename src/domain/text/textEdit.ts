@@ -1,4 +1,4 @@
-import type { TextRange } from '../../../domain/search';
+import type { TextRange } from '../search';
 import { isCharacterBoundary } from './caret';
 
 /** Hermes compares two substrings natively, which is far faster than a loop over their characters. */
