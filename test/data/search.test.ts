@@ -132,6 +132,11 @@ it('describes the matched fields with their excerpts', async () => {
   ]);
 });
 
+it.each(['plain text', '纯文本'])('finds plain text by its display name "%s"', async query => {
+  await createSnippet(repository, { language: 'plaintext' });
+  expect((await searchSnippets(repository, query)).totalCount).toBe(1);
+});
+
 it('takes the code excerpt from a term that no other field holds', async () => {
   await createSnippet(repository, { code: 'import sqlalchemy\nquery.join(orders)', tags: ['sqlalchemy'] });
   const { results } = await searchSnippets(repository, 'join sql');

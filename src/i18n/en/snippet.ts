@@ -1,3 +1,4 @@
+import { PLAIN_TEXT_NAMES } from '../../domain/plainTextNames';
 import { formatNumber } from '../formatNumber';
 import { formatCount } from './formatCount';
 
@@ -14,6 +15,7 @@ export const snippet = {
   unfavorite: 'Remove from favorites',
   pin: 'Pin',
   unpin: 'Unpin',
+  pinned: 'Pinned to the top',
   history: 'History',
   duplicate: 'Duplicate',
   duplicated: 'Duplicated',
@@ -21,7 +23,7 @@ export const snippet = {
   deleteTitle: (count: number) => (count === 1 ? 'Delete this snippet?' : `Delete ${formatCount(count, 'snippet')}?`),
   deleteMessage: 'The code and its history will be removed from this device.',
   deleted: (count: number) => (count === 1 ? 'Snippet deleted' : `${formatCount(count, 'snippet')} deleted`),
-  plainText: 'Plain text',
+  plainText: PLAIN_TEXT_NAMES.en,
   category: 'Category',
   collections: 'Collections',
   copyCountLabel: 'Copied',

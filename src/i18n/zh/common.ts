@@ -21,7 +21,7 @@ export const common: Messages['common'] = {
   snippetCount: count => `${formatNumber(count)} 个片段`,
   omittedCharacters: count => `… 还有 ${formatNumber(count)} 个字符`,
   readFailedTitle: '无法读取片段库',
-  readFailedMessage: '数据未被更改，请重试。',
+  readFailedMessage: '数据未更改，请重试。',
   writeFailed: '保存失败，请检查剩余存储空间后重试。',
   tabs: { Library: '片段库', Collections: '合集', Search: '搜索', Settings: '设置' },
   viewModes: { grid: '网格', list: '列表' },

@@ -2,7 +2,7 @@ import type { Messages } from '../messages';
 
 export const importSources: Messages['importSources'] = {
   title: '导入',
-  introduction: '先把文件拷贝到本机，再选择它们的来源。导入前可以预览。',
+  introduction: '先把文件复制到本机，再选择它们的来源。导入前可以预览。',
   appsSection: '来自其他应用',
   filesSection: '来自文件',
   sources: {
@@ -13,6 +13,6 @@ export const importSources: Messages['importSources'] = {
     raycast: { name: 'Raycast', hint: '用 Export Snippets 命令导出的文件' },
     pet: { name: 'pet', hint: '~/.config/pet/snippet.toml' },
     gist: { name: 'GitHub Gist', hint: '保存方法：gh api gists/ID > gist.json' },
-    files: { name: '源代码文件', hint: '每个代码或文本文件成为一个片段' },
+    files: { name: '源代码文件', hint: '每个代码或文本文件导入为一个片段' },
   },
 };

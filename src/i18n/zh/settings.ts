@@ -3,7 +3,7 @@ import type { Messages } from '../messages';
 export const settings: Messages['settings'] = {
   appearanceSection: '外观',
   fontSize: '代码字号',
-  fontSizeValue: fontSize => `${fontSize} 磅`,
+  fontSizeValue: fontSize => `${fontSize} pt`,
   previewCode: '// 实时预览\nconst total = sum(prices) * 1.2;',
   accentColor: '强调色',
   language: '语言',
@@ -22,7 +22,7 @@ export const settings: Messages['settings'] = {
   aboutSection: '关于',
   privacyTitle: '完全离线，保护隐私',
   privacyNote:
-    '片段只保存在本机：无需账号，不做同步，也不收集使用数据。片段不会进入系统的云备份，' +
+    '片段只保存在本机：无需账号，不做同步，也不收集使用数据。系统云备份不包含你的片段，' +
     '卸载应用时会一并删除，请妥善保存一份备份文件。',
   version: '版本',
   licenses: '字体许可',

@@ -1,3 +1,4 @@
+import { PLAIN_TEXT_NAMES } from '../../domain/plainTextNames';
 import { formatNumber } from '../formatNumber';
 import type { Messages } from '../messages';
 
@@ -13,6 +14,7 @@ export const snippet: Messages['snippet'] = {
   unfavorite: '取消收藏',
   pin: '置顶',
   unpin: '取消置顶',
+  pinned: '已置顶',
   history: '历史版本',
   duplicate: '创建副本',
   duplicated: '已创建副本',
@@ -20,7 +22,7 @@ export const snippet: Messages['snippet'] = {
   deleteTitle: count => (count === 1 ? '删除这个片段？' : `删除 ${formatNumber(count)} 个片段？`),
   deleteMessage: '代码及其历史版本将从本机移除。',
   deleted: count => (count === 1 ? '片段已删除' : `已删除 ${formatNumber(count)} 个片段`),
-  plainText: '纯文本',
+  plainText: PLAIN_TEXT_NAMES.zh,
   category: '分类',
   collections: '合集',
   copyCountLabel: '复制次数',

@@ -6,7 +6,7 @@ export const taxonomy: Messages['taxonomy'] = {
   unused: '未使用',
   showSnippets: '查看片段',
   rename: '重命名',
-  usage: count => (count === 0 ? '没有片段在使用它。' : `有 ${formatNumber(count)} 个片段在使用它。`),
+  usage: count => (count === 0 ? '暂无片段使用。' : `已用于 ${formatNumber(count)} 个片段。`),
   mergeAction: '合并到其他标签',
   mergePickerTitle: sourceName => `将“${sourceName}”合并到`,
   mergeTitle: (sourceName, targetName) => `将“${sourceName}”合并到“${targetName}”？`,
@@ -17,7 +17,7 @@ export const taxonomy: Messages['taxonomy'] = {
   merged: '标签已合并',
   deleteTitle: name => `删除“${name}”？`,
   deleteMessage: count =>
-    count === 0 ? '没有片段在使用它。' : `它将从 ${formatNumber(count)} 个片段中移除，片段本身不会被删除。`,
+    count === 0 ? '暂无片段使用。' : `它将从 ${formatNumber(count)} 个片段中移除，片段本身不会被删除。`,
   tags: {
     title: '标签',
     find: '查找标签',

@@ -6,9 +6,9 @@ function formatLengthError(subject: string, { count, limit }: { count: number; l
 }
 
 export const validation: Messages['validation'] = {
-  titleEmpty: () => '缺少标题。',
+  titleEmpty: () => '标题不能为空。',
   titleTooLong: params => formatLengthError('标题', params),
-  codeEmpty: () => '代码为空。',
+  codeEmpty: () => '代码不能为空。',
   codeWhitespaceOnly: () => '代码中只有空格和换行。',
   codeTooLong: params => formatLengthError('代码', params),
   descriptionTooLong: params => formatLengthError('描述', params),
@@ -16,7 +16,7 @@ export const validation: Messages['validation'] = {
   tagInvalid: () => '只能使用文字、数字和 - _ + # . 符号。',
   tagTooLong: params => formatLengthError('标签', params),
   tooManyTags: ({ limit }) => `每个片段最多有 ${limit} 个标签。`,
-  nameEmpty: () => '缺少名称。',
+  nameEmpty: () => '名称不能为空。',
   nameTooLong: params => formatLengthError('名称', params),
   nameTaken: ({ name }) => `“${name}”已存在。`,
 };

@@ -42,7 +42,7 @@ describe('importing an export file', () => {
 
   it.each([
     ['Item 2', 'The title is missing.', en],
-    ['第 2 项', '缺少标题。', zh],
+    ['第 2 项', '标题不能为空。', zh],
   ])('names an untitled item by its position, as %s', async (title, reason, messages) => {
     const report = await importSnippets(storedSnippet, { code: 'ls' });
     expect(formatNotices(report, messages)).toEqual([{ status: 'failed', title, reason }]);
