@@ -24,7 +24,7 @@
           </select>
         </label>
         <button type="submit">Load sample library</button>
-        <p>Escape acts as Android’s Back button.</p>
+        <p>Escape closes a sheet, the editor or selection mode, as Android’s Back button does.</p>
       </form>
       <div class="device">
         <div class="status-bar">9:41</div>

@@ -52,6 +52,22 @@ test('scrolling shows every snippet of a library of several pages', async ({ pag
   }).toPass({ intervals: [0] });
 });
 
+test('the second tap of a double tap reaches no control', async ({ page }) => {
+  await openSampleLibrary(page);
+  const { x, y } = (await getButton(page, 'Pin: Top customers').boundingBox())!;
+  // The stopped clock keeps both taps within the interval, however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.click(x + 24, y + 24);
+
+  const tappedControl = await page.evaluate(
+    point => document.elementFromPoint(point.x + 24, point.y + 24)!.closest('[role=button]'),
+    { x, y },
+  );
+
+  expect(tappedControl).toBeNull();
+});
+
 test('dragging a sheet down closes it', async ({ page }) => {
   await openSampleLibrary(page);
   await getButton(page, 'Sort by: Recent').click();

@@ -11,7 +11,8 @@ export function createDraftRepository({ database }: RepositoryContext): DraftRep
   return {
     listDrafts: () =>
       database.executeStatement<DraftSummary>(
-        'SELECT snippet_id AS snippetId, title, updated_at AS updatedAt FROM draft ORDER BY updated_at DESC, rowid DESC',
+        `SELECT snippet_id AS snippetId, coalesce(draft.title, snippet.title, '') AS title, draft.updated_at AS updatedAt
+         FROM draft LEFT JOIN snippet ON snippet.id = snippet_id ORDER BY updatedAt DESC, draft.rowid DESC`,
       ),
 
     getDraft: async snippetId => {
@@ -19,15 +20,15 @@ export function createDraftRepository({ database }: RepositoryContext): DraftRep
         'SELECT content_json AS contentJson FROM draft WHERE snippet_id IS ?',
         [snippetId],
       );
-      return row ? (JSON.parse(row.contentJson) as DraftContent) : null;
+      return row ? (JSON.parse(row.contentJson) as Partial<DraftContent>) : null;
     },
 
-    saveDraft: async (snippetId, content) => {
+    saveDraft: async (snippetId, changedFields) => {
       // JSON escapes NUL characters and lone surrogates, which unvalidated text may hold and a TEXT value would lose.
       await database.executeStatement(
         `INSERT OR REPLACE INTO draft (snippet_id, updated_at, title, content_json)
          SELECT ?1, ?2, ?3, ?4 WHERE ?1 IS NULL OR EXISTS (SELECT 1 FROM snippet WHERE id = ?1)`,
-        [snippetId, Date.now(), content.title, JSON.stringify(content)],
+        [snippetId, Date.now(), changedFields.title ?? null, JSON.stringify(changedFields)],
       );
     },
 

@@ -147,9 +147,9 @@ export interface SettingsRepository {
 export interface DraftRepository {
   /** Newest first. */
   listDrafts(): Promise<DraftSummary[]>;
-  getDraft(snippetId: string | null): Promise<DraftContent | null>;
+  getDraft(snippetId: string | null): Promise<Partial<DraftContent> | null>;
   /** Does nothing when the snippet no longer exists. */
-  saveDraft(snippetId: string | null, content: DraftContent): Promise<void>;
+  saveDraft(snippetId: string | null, changedFields: Partial<DraftContent>): Promise<void>;
   deleteDraft(snippetId: string | null): Promise<void>;
 }
 

@@ -29,9 +29,14 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SnippetDetail: SnippetTarget;
-  FullScreenCode: SnippetTarget & { isWrapped: boolean; isHighlightForced: boolean };
-  /** A null `snippetId` creates a snippet, which starts in `collectionId`. */
-  Editor: { snippetId: string | null; collectionId?: string };
+  FullScreenCode: SnippetTarget & { focusedLineIndex?: number; isWrapped: boolean; isHighlightForced: boolean };
+  Editor: {
+    /** Null creates a snippet, which starts in `collectionId`. */
+    snippetId: string | null;
+    collectionId?: string;
+    /** True when the previous screen already shows this snippet, so that Save only goes back. */
+    isSnippetOpen?: boolean;
+  };
   History: { snippetId: string };
   CollectionDetail: SplitViewParams & { collectionId: string };
   AddSnippets: { collectionId: string };

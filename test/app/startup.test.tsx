@@ -1,7 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 import { CrashBoundary } from '../../src/app/CrashBoundary';
-import { createTestServices, flushUpdates, pressButton, renderApp } from '../support/renderApp';
+import { createTestServices, flushUpdates, pressButton, pressElement, renderApp } from '../support/renderApp';
 
 async function renderAppWithOpenFailure() {
   const services = await createTestServices();
@@ -64,7 +64,7 @@ it('renders a crashed tree again on Retry', () => {
   consoleError.mockRestore();
   Content.mockReturnValue(<Text>Recovered</Text>);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  pressElement(screen.getByRole('button', { name: 'Retry' }));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -68,8 +68,12 @@ export async function renderLibrary(inputs: Partial<SnippetInput>[], windowSize:
   return { ...services, snippetIds };
 }
 
+export function pressElement(element: ReturnType<typeof screen.getByRole>) {
+  fireEvent.press(element, { nativeEvent: {} });
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  pressElement(screen.getByRole(role, { name }));
   await flushUpdates();
 }
 

@@ -16,10 +16,14 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'settings',
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const messages = useMessages();
   const accent = useAccent();
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
 
+  if (tabBarStyle && 'display' in tabBarStyle && tabBarStyle.display === 'none') {
+    return null;
+  }
   return (
     <BottomBar role="tablist" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       {state.routes.map((route, index) => {
@@ -37,7 +41,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => {
               // A list scrolls to its top on this event when its tab is already selected.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name, route.params);
+              if (!isSelected) {
+                navigation.navigate(route.name, route.params);
+              }
             }}
           />
         );

@@ -8,6 +8,7 @@ import { MessagesContext } from '../../i18n/useMessages';
 import type { PlatformServices } from '../../platform/services';
 import { ReducedMotionContext } from '../../shared/hooks/useReducedMotion';
 import { colors } from '../../shared/theme/tokens';
+import { DoubleTapGuard } from '../../shared/ui/DoubleTapGuard';
 import { createQueryClient } from './createQueryClient';
 
 function useSystemReducedMotion(): boolean {
@@ -37,7 +38,9 @@ export function DeviceProviders({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <ReducedMotionContext value={isMotionReduced}>
-            <MessagesContext value={deviceMessages}>{children}</MessagesContext>
+            <MessagesContext value={deviceMessages}>
+              <DoubleTapGuard>{children}</DoubleTapGuard>
+            </MessagesContext>
           </ReducedMotionContext>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { getMessages } from '../../i18n/getMessages';
 import { MessagesContext } from '../../i18n/useMessages';
 import { useServices } from '../../shared/hooks/useServices';
@@ -11,7 +11,8 @@ export function SettingsProviders({ children }: PropsWithChildren): ReactElement
   const { getDeviceLocale } = useServices();
   const locale = useSetting('locale');
   const accentColor = useSetting('accentColor');
-  const fontSize = useSetting('fontSize');
+  // A new size re-renders the code of every mounted screen, which must not hold up the slider.
+  const fontSize = useDeferredValue(useSetting('fontSize'));
   const messages = useMemo(() => getMessages(locale, getDeviceLocale()), [getDeviceLocale, locale]);
   const accent = useMemo(() => createAccent(accentColor), [accentColor]);
 

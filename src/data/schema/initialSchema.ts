@@ -90,7 +90,7 @@ export const INITIAL_SCHEMA = [
   `CREATE TABLE draft (
     snippet_id TEXT REFERENCES snippet (id) ON DELETE CASCADE,
     updated_at INTEGER NOT NULL,
-    title TEXT NOT NULL,
+    title TEXT,
     content_json TEXT NOT NULL
   )`,
   // A plain UNIQUE constraint would allow several drafts with a NULL snippet_id.

@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { cacheKeys } from '../cacheKeys';
+import { hasAction, useToast } from '../ui/toast/ToastProvider';
 import { useWriteErrorToast } from './useWriteErrorToast';
 
 interface LibraryMutationOptions<Result, Variables> {
@@ -26,11 +27,14 @@ export function useLibraryMutation<Result, Variables = void>({
   onError,
 }: LibraryMutationOptions<Result, Variables>): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
+  const { removeToasts } = useToast();
   const showWriteError = useWriteErrorToast();
 
   return useMutation({
     mutationKey,
     mutationFn,
+    // The error of an earlier attempt would contradict this one's result.
+    onMutate: () => removeToasts(toast => toast.isError === true && !hasAction(toast)),
     onSuccess: async (result, variables) => {
       // Invalidation alone does not restart a query's first fetch, which may have read the state before the write.
       await Promise.all(staleKeys.map(queryKey => queryClient.cancelQueries({ queryKey })));

@@ -9,6 +9,7 @@ const NARROW_GUTTER = 8;
 interface WindowLayout {
   width: number;
   height: number;
+  isNarrow: boolean;
   isTablet: boolean;
   /** True when a list and a detail fit side by side. */
   isSplit: boolean;
@@ -18,12 +19,14 @@ interface WindowLayout {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
+  const isNarrow = width < MIN_REGULAR_WIDTH;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   return {
     width,
     height,
+    isNarrow,
     isTablet,
     isSplit: isTablet && width > height && width >= 2 * MIN_REGULAR_WIDTH,
-    gutter: width < MIN_REGULAR_WIDTH ? NARROW_GUTTER : REGULAR_GUTTER,
+    gutter: isNarrow ? NARROW_GUTTER : REGULAR_GUTTER,
   };
 }

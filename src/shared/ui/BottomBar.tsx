@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { colors } from '../theme/tokens';
+import { colors, spacing } from '../theme/tokens';
 
 /** A row of buttons at a screen's bottom edge. Its background extends under the system bar, and its content does not. */
 export function BottomBar({ style, ...props }: ViewProps): ReactElement {
@@ -16,5 +16,5 @@ export function BottomBar({ style, ...props }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.cardBackground, borderTopWidth: 1, borderTopColor: colors.outline },
-  row: { flexDirection: 'row', justifyContent: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

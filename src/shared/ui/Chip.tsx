@@ -13,9 +13,11 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   trailingIcon?: IconName;
   isActive?: boolean;
+  /** Only screen readers then get the label. */
+  isIconOnly?: boolean;
 }
 
-export function Chip({ label, icon, trailingIcon, isActive, ...props }: ChipProps): ReactElement {
+export function Chip({ label, icon, trailingIcon, isActive, isIconOnly, ...props }: ChipProps): ReactElement {
   const accent = useAccent();
   const color = isActive ? accent.color : colors.foreground;
 
@@ -23,15 +25,17 @@ export function Chip({ label, icon, trailingIcon, isActive, ...props }: ChipProp
     <Touchable aria-label={label} {...props}>
       <View style={[styles.chip, isActive && { backgroundColor: accent.tint, borderColor: accent.color }]}>
         {icon && <Icon name={icon} size={ICON_SIZE} color={color} isFilled={isActive} />}
-        <Text
-          variant="label"
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text
+            variant="label"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={ICON_SIZE} color={color} />}
       </View>
     </Touchable>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getListedTitles } from '../../support/getListedTitles';
 import {
@@ -7,6 +7,7 @@ import {
   flushUpdates,
   pressBackButton,
   pressButton,
+  pressElement,
   pressTab,
   renderLibrary,
 } from '../../support/renderApp';
@@ -147,8 +148,8 @@ describe('a running operation', () => {
     const { documentPicker } = await renderSettings();
     const importRow = screen.getByRole('button', { name: 'Import JSON' });
 
-    fireEvent.press(importRow);
-    fireEvent.press(importRow);
+    pressElement(importRow);
+    pressElement(importRow);
     await flushUpdates();
 
     expect(documentPicker.pickDocuments).toHaveBeenCalledTimes(1);

@@ -7,6 +7,7 @@ import {
   PHONE,
   pressButton,
   pressControl,
+  pressElement,
   pressTab,
   renderApp,
   renderLibrary,
@@ -214,7 +215,7 @@ describe('Add snippets', () => {
     await pressControl('checkbox', 'Tunnel, Python');
     await enterText('Search snippets', 'slug');
     await flushUpdates();
-    fireEvent.press(screen.getByRole('checkbox'));
+    pressElement(screen.getByRole('checkbox'));
 
     await pressButton('Add 2 snippets');
 

@@ -102,6 +102,18 @@ describe('writing', () => {
     expect(await repository.drafts.getDraft(null)).toMatchObject({ code: 'later change' });
   });
 
+  it('removes the error of a failed Save when the next one succeeds', async () => {
+    const { database } = await openNewSnippet();
+    await fillRequiredFields();
+    database.failOnSql(/^COMMIT/);
+    await pressButton('Save');
+    database.clearFailure();
+
+    await pressButton('Save');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('shows an error when a draft cannot be stored', async () => {
     const { database } = await openNewSnippet();
     database.failOnSql(/INTO draft/);
@@ -120,6 +132,31 @@ describe('resuming', () => {
 
     expect(screen.getByLabelText('Code')).toHaveDisplayValue('draft code');
     expect(screen.getByText('Draft restored')).toBeOnTheScreen();
+  });
+
+  it('keeps a tag rename that happened after the draft was stored', async () => {
+    const services = await openStoredSnippet({ tags: ['regex'] });
+    await enterText('Title', 'Edited');
+    screen.unmount();
+    const [tag] = await services.repository.tags.listTags();
+    await services.repository.tags.renameTag(tag.id, 'regexp');
+    await renderApp(services);
+    await pressButton('Continue');
+
+    await pressButton('Save');
+
+    expect(await services.repository.snippets.getSnippet(services.snippetId)).toMatchObject({
+      title: 'Edited',
+      tags: ['regexp'],
+    });
+  });
+
+  it('opens the detail after Save', async () => {
+    await resumeDraftOfStoredSnippet();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 
   it('counts the draft as unsaved changes', async () => {

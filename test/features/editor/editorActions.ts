@@ -1,14 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { DraftContent, SnippetInput } from '../../../src/domain/snippet';
 import { buildSnippetInput } from '../../fakes/buildSnippetInput';
-import { enterText, flushUpdates, PHONE, pressButton, renderLibrary, type TestServices } from '../../support/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  PHONE,
+  pressButton,
+  pressElement,
+  renderLibrary,
+  type TestServices,
+} from '../../support/renderApp';
 
 export function buildDraft(overrides: Partial<DraftContent> = {}): DraftContent {
   return { ...buildSnippetInput(), pendingTag: '', isLanguageChosen: true, ...overrides };
 }
 
 export async function pressNewSnippet() {
-  fireEvent.press(screen.getAllByRole('button', { name: 'New snippet' })[0]);
+  pressElement(screen.getAllByRole('button', { name: 'New snippet' })[0]);
   await flushUpdates();
 }
 

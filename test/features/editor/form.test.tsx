@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   enterText,
   flushUpdates,
   pressButton,
   pressControl,
+  pressElement,
   renderLibrary,
   resizeWindow,
   TABLET_LANDSCAPE,
@@ -94,7 +95,7 @@ describe('save', () => {
     const services = await openNewSnippet();
     await fillRequiredFields();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    pressElement(screen.getByRole('button', { name: 'Save' }));
     await pressButton('Save');
 
     expect(await readSnippets(services)).toHaveLength(1);
@@ -128,7 +129,7 @@ describe('save', () => {
     await pressButton('A, Python');
     await pressButton('Edit');
     await enterText('Code', 'edited');
-    fireEvent(otherCard, 'onPress');
+    pressElement(otherCard);
     await flushUpdates();
 
     await pressButton('Save');

@@ -137,6 +137,17 @@ describe('delete', () => {
     expect(getListedTitles()).toEqual(['Build']);
   });
 
+  it('keeps Undo available while another toast is shown', async () => {
+    await renderLibrary([{ title: 'Other' }, { title: 'Build' }]);
+    await pressButton('Build, Python');
+    await deleteOpenSnippet();
+    await pressButton('Copy: Other');
+
+    await pressButton('Undo');
+
+    expect(getListedTitles()).toEqual(['Build', 'Other']);
+  });
+
   it('can retry an Undo that failed', async () => {
     const { database } = await renderDetail();
     await deleteOpenSnippet();
@@ -204,6 +215,17 @@ describe('placeholders', () => {
     await pressButton('Copy');
 
     expect(clipboard.text).toBe('git push --');
+  });
+
+  it('keeps the entered values when the sheet is reopened', async () => {
+    await renderDetail({ code });
+    await pressButton('Fill in and copy');
+    await enterText('host', 'staging');
+    await pressButton('Close');
+
+    await pressButton('Fill in and copy');
+
+    expect(screen.getByLabelText('host')).toHaveDisplayValue('staging');
   });
 
   it('counts a filled copy as a copy', async () => {

@@ -52,6 +52,24 @@ it('ends selection mode when the filter changes', async () => {
   expect(screen.queryByText('2 selected')).toBeNull();
 });
 
+it('replaces the tab bar with the actions on a phone', async () => {
+  await renderSelection();
+
+  expect(screen.queryByLabelText('Settings')).toBeNull();
+});
+
+it('shows the empty Library after deleting every snippet under the Favorites filter', async () => {
+  await renderSelection();
+  await pressButton('Favorite');
+  await pressControl('checkbox', 'Favorites');
+  await selectAllSnippets();
+
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No snippets yet')).toBeOnTheScreen();
+});
+
 describe('Android Back', () => {
   it('ends selection mode', async () => {
     const app = await renderSelection();
@@ -96,6 +114,18 @@ describe('bulk actions', () => {
     await enterText('Find or create a collection', 'Deploy');
 
     await pressButton('Create “Deploy”');
+
+    expect(await repository.collections.listCollections()).toMatchObject([{ name: 'Deploy', snippetCount: 2 }]);
+  });
+
+  it('chooses the named collection when the query is submitted', async () => {
+    const { repository } = await renderSelection();
+    await repository.collections.createCollection({ name: 'Deploy', color: '#58a6ff' });
+    await pressButton('Add to collection');
+    await enterText('Find or create a collection', 'deploy');
+
+    fireEvent(screen.getByLabelText('Find or create a collection'), 'submitEditing');
+    await flushUpdates();
 
     expect(await repository.collections.listCollections()).toMatchObject([{ name: 'Deploy', snippetCount: 2 }]);
   });

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getListedTitles } from '../../support/getListedTitles';
 import {
+  PHONE,
   pressBackButton,
   pressButton,
   pressControl,
+  pressTab,
   renderLibrary,
   resizeWindow,
   TABLET_LANDSCAPE,
@@ -40,6 +42,22 @@ it('returns to the list on Android Back in portrait', async () => {
   await pressBackButton(app);
 
   expect(getListedTitles()).toEqual(['Build']);
+});
+
+it('returns to the list on a press of its tab in portrait', async () => {
+  await renderOpenSnippet(TABLET_PORTRAIT);
+
+  await pressTab('Library');
+
+  expect(getListedTitles()).toEqual(['Build']);
+});
+
+it('keeps the snippet open when the window becomes as narrow as a phone', async () => {
+  await renderOpenSnippet(TABLET_LANDSCAPE);
+
+  await resizeWindow(PHONE);
+
+  expect(screen.getByRole('heading', { name: 'Build' })).toBeOnTheScreen();
 });
 
 it('keeps the state of the detail across a rotation', async () => {

@@ -2,7 +2,7 @@ import { useMessages } from '../../../i18n/useMessages';
 import { cacheKeys } from '../../../shared/cacheKeys';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
-import { useToast } from '../../../shared/ui/toast/ToastProvider';
+import { hasAction, useToast } from '../../../shared/ui/toast/ToastProvider';
 import { DeleteAllDialog } from '../components/DeleteAllDialog';
 import { useDataOperation } from './useDataOperation';
 
@@ -11,12 +11,12 @@ export function useDeleteAllData(): () => void {
   const { fileSystem, repository } = useServices();
   const { backup } = useMessages();
   const showOverlay = useOverlay();
-  const { hideToast, showToast } = useToast();
+  const { removeToasts, showToast } = useToast();
 
   const deleteAllData = useDataOperation({
     operation: async progress => {
       // A pending Undo would bring a deleted snippet back.
-      hideToast();
+      removeToasts(hasAction);
       progress.showDialog(backup.progress.deleting);
       await repository.library.deleteAllData();
       // A failure here must not report that nothing changed. The next launch clears the cache again.

@@ -4,7 +4,7 @@ import { cacheKeys } from '../../../shared/cacheKeys';
 import { useServices } from '../../../shared/hooks/useServices';
 import { ConfirmDialog } from '../../../shared/ui/overlay/ConfirmDialog';
 import { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
-import { useToast } from '../../../shared/ui/toast/ToastProvider';
+import { hasAction, useToast } from '../../../shared/ui/toast/ToastProvider';
 import { InvalidBackupSheet } from '../components/InvalidBackupSheet';
 import { RestoreWarningDialog } from '../components/RestoreWarningDialog';
 import { ResultSheet } from '../components/ResultSheet';
@@ -18,14 +18,14 @@ export function useRestoreBackup(): () => void {
   const services = useServices();
   const { backup } = useMessages();
   const showOverlay = useOverlay();
-  const { hideToast } = useToast();
+  const { removeToasts } = useToast();
   const applyImportPlan = useApplyImportPlan();
   const backUpLibrary = useBackUpLibrary();
 
   const replaceLibrary = useDataOperation({
     operation: (progress, plan: RestorePlan) => {
       // A pending Undo would put a deleted snippet into the restored library.
-      hideToast();
+      removeToasts(hasAction);
       return applyRestore(services, plan, progress.startStep(backup.progress.restoring));
     },
     staleKeys: [cacheKeys.settings, cacheKeys.library],

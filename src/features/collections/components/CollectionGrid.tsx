@@ -3,10 +3,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Collection } from '../../../domain/collection';
+import { useScrollAnchor } from '../../../shared/hooks/useScrollAnchor';
 import { useStackNavigation } from '../../../shared/routes';
 import { VirtualList } from '../../../shared/ui/VirtualList';
 import { CARD_GAP, useListLayout } from '../../snippets/hooks/useListLayout';
-import { useScrollAnchor } from '../../snippets/hooks/useScrollAnchor';
 import { useCollectionMenu } from '../hooks/useCollectionMenu';
 import { CollectionCard } from './CollectionCard';
 

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { DraftContent } from '../../../domain/snippet';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { type StackParamList, useStackNavigation } from '../../../shared/routes';
 import { Layer } from '../../../shared/ui/Layer';
@@ -19,17 +20,23 @@ import { RestoredDraftBanner } from './RestoredDraftBanner';
 
 interface SnippetEditorProps {
   params: StackParamList['Editor'];
+  storedValues: DraftContent;
   isDraftRestored: boolean;
   /** Called when the user discards the restored draft and stays in the editor. */
   onStartOver: () => void;
 }
 
-export function SnippetEditor({ params, isDraftRestored, onStartOver }: SnippetEditorProps): ReactElement {
+export function SnippetEditor({
+  params,
+  storedValues,
+  isDraftRestored,
+  onStartOver,
+}: SnippetEditorProps): ReactElement {
   const { snippetId } = params;
   const navigation = useStackNavigation();
   const { control } = useEditorForm();
   const { isDirty } = useFormState({ control });
-  const draftWriter = useDraftWriter(snippetId, isDraftRestored);
+  const draftWriter = useDraftWriter(snippetId, storedValues, isDraftRestored);
   const { saveSnippet, isSaving, savedSnippetId } = useSaveSnippet(snippetId, draftWriter);
   const confirmDiscard = useDiscardPrompt(snippetId, draftWriter);
   const [isFullScreen, setIsFullScreen] = useState(false);

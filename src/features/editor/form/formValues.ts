@@ -14,7 +14,11 @@ const EMPTY_VALUES: DraftContent = {
   collectionIds: [],
 };
 
-function toFormValues({ title, code, description, language, tags, category, collections }: Snippet): DraftContent {
+export function toFormValues(snippet: Snippet | null): DraftContent {
+  if (snippet === null) {
+    return EMPTY_VALUES;
+  }
+  const { title, code, description, language, tags, category, collections } = snippet;
   return {
     title,
     code,
@@ -28,13 +32,20 @@ function toFormValues({ title, code, description, language, tags, category, coll
   };
 }
 
+/** A draft holds only these, so resuming it does not revert a field that has changed in the library since. */
+export function getChangedFields(values: DraftContent, storedValues: DraftContent): Partial<DraftContent> {
+  const fieldNames = Object.keys(values) as (keyof DraftContent)[];
+  const changedNames = fieldNames.filter(name => JSON.stringify(values[name]) !== JSON.stringify(storedValues[name]));
+  return Object.fromEntries(changedNames.map(name => [name, values[name]]));
+}
+
 /** A draft takes precedence over the stored snippet. `collectionId` is added in either case. */
 export function getInitialValues(
-  snippet: Snippet | null,
-  draft: DraftContent | null,
+  storedValues: DraftContent,
+  draft: Partial<DraftContent> | null,
   collectionId: string | undefined,
 ): DraftContent {
-  const values = draft ?? (snippet ? toFormValues(snippet) : EMPTY_VALUES);
+  const values = { ...storedValues, ...draft };
   if (collectionId === undefined || values.collectionIds.includes(collectionId)) {
     return values;
   }

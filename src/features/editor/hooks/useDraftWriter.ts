@@ -1,15 +1,21 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
+import type { DraftContent } from '../../../domain/snippet';
 import { useMessages } from '../../../i18n/useMessages';
 import { cacheKeys } from '../../../shared/cacheKeys';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToast } from '../../../shared/ui/toast/ToastProvider';
 import { createDraftWriter, type DraftWriter } from '../form/createDraftWriter';
+import { getChangedFields } from '../form/formValues';
 import { useEditorForm } from './useEditorForm';
 
 /** Stores the form as a draft shortly after each change, when the app leaves the foreground, and on unmount. */
-export function useDraftWriter(snippetId: string | null, isDraftRestored: boolean): DraftWriter {
+export function useDraftWriter(
+  snippetId: string | null,
+  storedValues: DraftContent,
+  isDraftRestored: boolean,
+): DraftWriter {
   const { drafts } = useServices().repository;
   const queryClient = useQueryClient();
   const { draftFailed } = useMessages().editor;
@@ -21,11 +27,12 @@ export function useDraftWriter(snippetId: string | null, isDraftRestored: boolea
     // A mutation would start asynchronously. A direct call enters the database's queue at once, ahead of a later Save.
     async function writeDraft(): Promise<void> {
       const hasUnsavedChanges = isDraftRestored || isDirty.current;
-      await (hasUnsavedChanges ? drafts.saveDraft(snippetId, getValues()) : drafts.deleteDraft(snippetId));
+      const changedFields = getChangedFields(getValues(), storedValues);
+      await (hasUnsavedChanges ? drafts.saveDraft(snippetId, changedFields) : drafts.deleteDraft(snippetId));
       await queryClient.invalidateQueries({ queryKey: cacheKeys.drafts });
     }
     return createDraftWriter(writeDraft, () => showToast({ message: draftFailed, isError: true }));
-  }, [draftFailed, drafts, getValues, isDraftRestored, queryClient, showToast, snippetId]);
+  }, [draftFailed, drafts, getValues, isDraftRestored, queryClient, showToast, snippetId, storedValues]);
 
   useEffect(() => {
     const unsubscribeFromForm = subscribe({

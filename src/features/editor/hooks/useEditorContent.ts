@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { DraftContent, Snippet } from '../../../domain/snippet';
+import type { DraftContent } from '../../../domain/snippet';
 import { cacheKeys } from '../../../shared/cacheKeys';
 import { useServices } from '../../../shared/hooks/useServices';
+import { toFormValues } from '../form/formValues';
 
 interface EditorContent {
-  snippet: Snippet | null;
-  draft: DraftContent | null;
+  storedValues: DraftContent;
+  draft: Partial<DraftContent> | null;
 }
 
 /** Reads what the editor starts from. Library writes do not invalidate it, so they never reset the form. */
@@ -14,7 +15,7 @@ export function useEditorContent(snippetId: string | null): UseQueryResult<Edito
   return useQuery({
     queryKey: cacheKeys.editorContent(snippetId),
     queryFn: async () => ({
-      snippet: snippetId === null ? null : await repository.snippets.getSnippet(snippetId),
+      storedValues: toFormValues(snippetId === null ? null : await repository.snippets.getSnippet(snippetId)),
       draft: await repository.drafts.getDraft(snippetId),
     }),
   });

@@ -9,7 +9,7 @@ export function useExitAfterSave(params: StackParamList['Editor'], savedSnippetI
 
   const showDetail = useEffectEvent((snippetId: string) => {
     const detail = { snippetId };
-    if (params.snippetId !== null) {
+    if (params.isSnippetOpen) {
       navigation.goBack();
     } else if (!isTablet) {
       navigation.replace('SnippetDetail', detail);

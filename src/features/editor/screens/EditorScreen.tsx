@@ -21,12 +21,18 @@ export function EditorScreen({ route: { params } }: StackScreenProps<'Editor'>):
     );
   }
 
+  const { storedValues } = query.data;
   const draft = isDraftDiscarded ? null : query.data.draft;
-  const initialValues = getInitialValues(query.data.snippet, draft, params.collectionId);
+  const initialValues = getInitialValues(storedValues, draft, params.collectionId);
   return (
     <Screen>
       <EditorFormProvider key={draft ? 'draft' : 'stored'} initialValues={initialValues}>
-        <SnippetEditor params={params} isDraftRestored={draft !== null} onStartOver={() => setIsDraftDiscarded(true)} />
+        <SnippetEditor
+          params={params}
+          storedValues={storedValues}
+          isDraftRestored={draft !== null}
+          onStartOver={() => setIsDraftDiscarded(true)}
+        />
       </EditorFormProvider>
     </Screen>
   );

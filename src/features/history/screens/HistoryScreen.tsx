@@ -32,7 +32,7 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
           variant="primary"
           icon="edit"
           label={editor.editTitle}
-          onPress={() => navigation.replace('Editor', { snippetId })}
+          onPress={() => navigation.replace('Editor', { snippetId, isSnippetOpen: true })}
         />
       </EmptyState>
     );

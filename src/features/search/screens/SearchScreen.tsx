@@ -58,6 +58,6 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>): R
 
 const styles = StyleSheet.create({
   controls: { rowGap: 4, paddingTop: spacing.xs + 2 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   fieldInRow: { flexGrow: 1, flexBasis: 240, paddingRight: 0 },
 });

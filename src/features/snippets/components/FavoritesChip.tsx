@@ -4,6 +4,7 @@ import { Chip } from '../../../shared/ui/Chip';
 
 interface FavoritesChipProps {
   isActive: boolean;
+  isIconOnly?: boolean;
   onPress: () => void;
 }
 

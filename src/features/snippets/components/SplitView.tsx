@@ -1,9 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '../../../i18n/useMessages';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
+import type { TabParamList } from '../../../shared/routes';
 import { colors } from '../../../shared/theme/tokens';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Header } from '../../../shared/ui/Header';
@@ -22,8 +24,14 @@ export function SplitView({ children }: PropsWithChildren): ReactElement {
   const { detail, openDetail, closeDetail } = useDetailPane();
   const isListCovered = !isSplit && detail !== undefined;
   const isDetailVisible = isSplit || detail !== undefined;
+  const canReturnToList = useIsFocused() && isListCovered;
+  const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
 
-  useBackButton(useIsFocused() && isListCovered, closeDetail);
+  useBackButton(canReturnToList, closeDetail);
+  useEffect(
+    () => (canReturnToList ? navigation.addListener('tabPress', closeDetail) : undefined),
+    [canReturnToList, closeDetail, navigation],
+  );
 
   return (
     <Screen>

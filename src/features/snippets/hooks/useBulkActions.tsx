@@ -42,7 +42,7 @@ export function useBulkActions(selectedIds: ReadonlySet<string>, onCompleted: ()
     mutationFn: (tagName: string) => repository.snippets.addTag(snippetIds, tagName),
     onSuccess: () => reportSuccess(selection.tagAdded),
   });
-  const { mutate: toggleFavorites } = useLibraryMutation({
+  const favoriteToggle = useLibraryMutation({
     mutationFn: async () => {
       const favoriteIds = new Set(
         await repository.snippets.listSnippetIds({ collectionId: null, favoritesOnly: true }),
@@ -63,7 +63,12 @@ export function useBulkActions(selectedIds: ReadonlySet<string>, onCompleted: ()
         />,
       ),
     chooseTag: () => showOverlay(<TagPicker onSelect={addTag} />),
-    toggleFavorites: () => toggleFavorites(),
+    toggleFavorites: () => {
+      // A second run would read the first one's result, and unfavorite the snippets.
+      if (!favoriteToggle.isPending) {
+        favoriteToggle.mutate();
+      }
+    },
     removeFromCollection,
     confirmDeletion: () => deleteSnippets(snippetIds),
   };

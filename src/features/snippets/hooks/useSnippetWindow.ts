@@ -10,7 +10,9 @@ import { useServices } from '../../../shared/hooks/useServices';
 export const PAGE_SIZE = 40;
 
 /** The loaded part of a snippet list. */
-export interface SnippetWindow extends SnippetScope, SnippetCounts {
+export interface SnippetWindow extends SnippetCounts {
+  /** True when the library or collection has no snippets, whatever the Favorites filter. */
+  isEmpty: boolean;
   /** The index, in the whole list, of `snippets[0]`. */
   offset: number;
   snippets: SnippetSummary[];
@@ -32,12 +34,15 @@ export function useSnippetWindow(
     queryKey: cacheKeys.snippetWindow(scope, order, pageIndex),
     queryFn: async () => {
       const counts = await repository.snippets.countSnippets(scope);
+      const unfilteredCounts = scope.favoritesOnly
+        ? await repository.snippets.countSnippets({ ...scope, favoritesOnly: false })
+        : counts;
       // A deletion or a restore can leave `pageIndex` past the end of the list.
       const middlePageIndex = Math.min(pageIndex, Math.floor(counts.totalCount / PAGE_SIZE));
       const offset = Math.max(middlePageIndex - 1, 0) * PAGE_SIZE;
       const limit = (middlePageIndex + 2) * PAGE_SIZE - offset;
       const snippets = await repository.snippets.listSnippets({ ...scope, ...order, offset, limit });
-      return { ...scope, ...counts, offset, snippets };
+      return { ...counts, isEmpty: unfilteredCounts.totalCount === 0, offset, snippets };
     },
     placeholderData: keepPreviousData,
   });

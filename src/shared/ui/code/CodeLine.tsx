@@ -26,6 +26,8 @@ interface CodeLineProps extends CodeLineContent {
   gutterColumnCount: number;
   maxColumnCount: number;
   isWrapped?: boolean;
+  /** Ends a cut line with the number of omitted characters. */
+  hasOmissionNote?: boolean;
 }
 
 function getTextWidth(columnCount: number, font: CodeFont): number {
@@ -37,7 +39,7 @@ export function getLineWidth(gutterColumnCount: number, columnCount: number, fon
 }
 
 function getSpanStyle(type: SpanType): TextStyle {
-  return type === 'marked' ? styles.marked : { color: syntaxColors[type] };
+  return type === 'marked' ? styles.marked : tokenStyles[type];
 }
 
 export const CodeLine = memo(function CodeLineView({
@@ -49,10 +51,11 @@ export const CodeLine = memo(function CodeLineView({
   gutterColumnCount,
   maxColumnCount,
   isWrapped,
+  hasOmissionNote,
 }: CodeLineProps): ReactElement {
   const messages = useMessages();
   const { spans, columnCount, omittedCount } = buildDisplayLine(tokens, maxColumnCount, markedRanges);
-  const omissionNote = omittedCount > 0 ? messages.common.omittedCharacters(omittedCount) : '';
+  const omissionNote = hasOmissionNote && omittedCount > 0 ? messages.common.omittedCharacters(omittedCount) : '';
   // An explicit width prevents wrapping. `numberOfLines` would drop the last visible word on Android.
   const unwrappedSize = {
     width: getTextWidth(columnCount + countColumns(omissionNote), font),
@@ -80,11 +83,15 @@ export const CodeLine = memo(function CodeLineView({
             </Text>
           ),
         )}
-        {omittedCount > 0 && <Text style={styles.omissionNote}>{omissionNote}</Text>}
+        {omissionNote !== '' && <Text style={styles.omissionNote}>{omissionNote}</Text>}
       </Text>
     </View>
   );
 });
+
+const tokenStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(syntaxColors).map(([type, color]) => [type, { color }])),
+);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: GUTTER_GAP, paddingHorizontal: CODE_PADDING },

@@ -1,9 +1,10 @@
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useCodeFont } from '../../theme/codeFont';
 import { colors } from '../../theme/tokens';
-import { VirtualList } from '../VirtualList';
 import { CODE_PADDING, CodeLine, type CodeLineContent, getLineWidth } from './CodeLine';
+import { CodeLineList } from './CodeLineList';
 import { getMaxColumnCount } from './displayLine';
 import { PressableLine } from './PressableLine';
 import { joinTokens } from './tokenizeForDisplay';
@@ -13,10 +14,8 @@ const MAX_UNWRAPPED_LINE_WIDTH = 4_000;
 const MAX_WRAPPED_COLUMN_COUNT = 2_000;
 const OMISSION_NOTE_COLUMN_COUNT = 28;
 const MIN_GUTTER_COLUMN_COUNT = 2;
-/** The number of lines that stay visible above `focusedLineIndex`. */
-const CONTEXT_LINE_COUNT = 3;
 
-interface CodeListProps {
+export interface CodeListProps {
   lines: CodeLineContent[];
   isWrapped?: boolean;
   /** With it, the list is as tall as its lines up to this height. Without it, the list fills its parent. */
@@ -24,6 +23,8 @@ interface CodeListProps {
   /** The line that is in view at first. */
   focusedLineIndex?: number;
   bottomInset?: number;
+  /** Receives the `focusedLineIndex` that would reproduce the current scroll position. */
+  onFocusedLineChange?: (lineIndex: number) => void;
   /** For unwrapped lines without a gutter. `offset` is within the line. */
   onPressLine?: (lineIndex: number, offset: number) => void;
 }
@@ -43,6 +44,7 @@ export const CodeList = memo(function CodeListView({
   maxHeight,
   focusedLineIndex = 0,
   bottomInset = 0,
+  onFocusedLineChange,
   onPressLine,
 }: CodeListProps): ReactElement {
   const font = useCodeFont();
@@ -56,6 +58,11 @@ export const CodeList = memo(function CodeListView({
   const unwrappedHeight = lines.length * font.lineHeight + 2 * CODE_PADDING;
   const contentHeight = isWrapped ? Math.max(wrappedHeight, unwrappedHeight) : unwrappedHeight;
   const size = maxHeight === undefined ? styles.fill : { height: Math.min(contentHeight, maxHeight) };
+
+  const focusedLineRef = useRef(focusedLineIndex);
+  const { width: windowWidth } = useWindowLayout();
+  // FlashList caches line heights. When all of them change, a new list starts at the same line.
+  const layoutKey = [font.lineHeight, isWrapped && windowWidth].join();
 
   const scrollViewRef = useRef<ScrollView>(null);
   // Android keeps the horizontal offset when wrapping narrows the content.
@@ -83,6 +90,7 @@ export const CodeList = memo(function CodeListView({
         gutterColumnCount={gutterColumnCount}
         maxColumnCount={maxColumnCount}
         isWrapped={isWrapped}
+        hasOmissionNote
       />
     );
     return onPressLine ? (
@@ -105,13 +113,13 @@ export const CodeList = memo(function CodeListView({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { width }]}
       >
-        <VirtualList
+        <CodeLineList
+          key={layoutKey}
           data={lines}
-          initialScrollIndex={focusedLineIndex > CONTEXT_LINE_COUNT ? focusedLineIndex - CONTEXT_LINE_COUNT : undefined}
-          nestedScrollEnabled
-          alwaysBounceVertical={false}
-          contentContainerStyle={{ paddingTop: CODE_PADDING, paddingBottom: CODE_PADDING + bottomInset }}
+          focusedLineRef={focusedLineRef}
+          bottomInset={bottomInset}
           onContentSizeChange={(_width, height) => setWrappedHeight(isWrapped ? height : 0)}
+          onScroll={() => onFocusedLineChange?.(focusedLineRef.current)}
           renderItem={({ item, index }) => renderLine(item, index)}
         />
       </ScrollView>

@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactElement, useCallback, 
 import { Keyboard, StyleSheet } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { Layer } from '../Layer';
-import { ToastOutlet } from '../toast/ToastProvider';
+import { ToastOutlet } from '../toast/ToastOutlet';
 import { OverlayLayer } from './OverlayLayer';
 
 interface OverlayEntry {

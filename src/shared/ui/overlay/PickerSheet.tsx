@@ -76,9 +76,20 @@ export function PickerSheet({
   }
 
   const name = query.trim();
-  const canCreate = createOption !== undefined && name !== '' && !hasLabel(options, name);
+  const visibleOptions = filterOptions(name);
+  const namedOption = findByLabel(options, name);
+  const canCreate = createOption !== undefined && name !== '' && !namedOption;
   const createFromQuery = canCreate && !creation.isPending ? () => creation.mutate(name) : undefined;
   const noMatchMessage = canCreate ? undefined : messages.common.noMatch(name);
+
+  function submitQuery(): void {
+    const bestOption = namedOption ?? visibleOptions.at(0);
+    if (canCreate) {
+      createFromQuery?.();
+    } else if (name !== '' && bestOption && !(isMultiple && selectedValues.includes(bestOption.value))) {
+      selectValue(bestOption.value);
+    }
+  }
 
   return (
     <Sheet
@@ -93,14 +104,14 @@ export function PickerSheet({
           error={creationError}
           enterKeyHint="done"
           onChangeText={changeQuery}
-          onSubmitEditing={createFromQuery}
+          onSubmitEditing={submitQuery}
         />
       </View>
       {canCreate && <SheetRow icon="add" label={messages.common.createNamed(name)} onPress={createFromQuery} />}
       {fallback ?? (
         <PickerList
           key={name}
-          options={filterOptions(name)}
+          options={visibleOptions}
           selectedValues={selectedValues}
           isMultiple={isMultiple}
           emptyMessage={name === '' ? emptyMessage : noMatchMessage}
@@ -116,9 +127,9 @@ function filterByLabel(options: PickerOption[], query: string): PickerOption[] {
   return options.filter(option => foldText(option.label).includes(foldedQuery));
 }
 
-function hasLabel(options: PickerOption[], label: string): boolean {
+function findByLabel(options: PickerOption[], label: string): PickerOption | undefined {
   const nameKey = getNameKey(label);
-  return options.some(option => getNameKey(option.label) === nameKey);
+  return options.find(option => getNameKey(option.label) === nameKey);
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '../../../i18n/useMessages';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { colors, spacing } from '../../theme/tokens';
+import { Touchable } from '../Touchable';
 import { useCurrentOverlay } from './OverlayLayer';
 
 interface ScrimProps {
@@ -37,8 +38,7 @@ export function Scrim({ isDismissible, children }: ScrimProps): ReactElement {
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
         {isDismissible && (
           // Without `onAccessibilityTap`, VoiceOver taps the scrim's center, which lies under the overlay.
-          <Pressable
-            role="button"
+          <Touchable
             aria-label={messages.common.close}
             onPress={close}
             onAccessibilityTap={close}

@@ -1,76 +1,71 @@
-import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { colors, floatingShadow, outlineBorder, spacing } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import type { ToastContent } from './ToastProvider';
 
-/** Clears the tab bar, the detail's buttons and Android's own clipboard notice. */
-const BOTTOM_OFFSET = 80;
+const CONFIRMATION_DURATION_MS = 1_800;
+const ERROR_DURATION_MS = 5_000;
+const ACTION_DURATION_MS = 10_000;
 
-export interface ToastContent {
-  message: string;
-  isError?: boolean;
-  action?: { label: string; onPress: () => void };
-}
-
-export type ToastEdge = 'top' | 'bottom';
-
-export interface ToastState extends ToastContent {
-  isVisible: boolean;
-  onHide: () => void;
+interface ToastProps extends ToastContent {
   onExited: () => void;
 }
 
-export function Toast({
-  message,
-  isError,
-  action,
-  isVisible,
-  onHide,
-  onExited,
-  edge,
-}: ToastState & { edge: ToastEdge }): ReactElement {
-  const insets = useSafeAreaInsets();
-  const bottom = Math.max(insets.bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
-  const position = edge === 'top' ? { top: insets.top + spacing.xs } : { bottom };
+function getDurationMs({ action, isError }: ToastContent): number {
+  if (action) {
+    return ACTION_DURATION_MS;
+  }
+  return isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS;
+}
+
+export function Toast({ onExited, ...content }: ToastProps): ReactElement {
+  const { message, isError, action } = content;
+  const [isVisible, setIsVisible] = useState(true);
+  const durationMs = getDurationMs(content);
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(false), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
   const progress = useTransitionProgress(isVisible, onExited);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.sm, 0] });
 
   return (
-    <View style={[styles.container, position, action ? styles.interactive : styles.passive]}>
-      <Animated.View style={[styles.toast, { opacity: progress, transform: [{ translateY }] }]}>
-        <Icon
-          name={isError ? 'error' : 'check_circle'}
-          size={20}
-          color={isError ? colors.destructive : colors.positive}
-          isFilled
+    <Animated.View
+      style={[styles.toast, !action && styles.passive, { opacity: progress, transform: [{ translateY }] }]}
+    >
+      <Icon
+        name={isError ? 'error' : 'check_circle'}
+        size={20}
+        color={isError ? colors.destructive : colors.positive}
+        isFilled
+      />
+      <Text role={isError ? 'alert' : 'status'} variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          disabled={!isVisible}
+          onPress={() => {
+            setIsVisible(false);
+            action.onPress();
+          }}
+          style={styles.action}
         />
-        <Text role={isError ? 'alert' : 'status'} variant="bodyStrong" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <TextButton
-            label={action.label}
-            disabled={!isVisible}
-            onPress={() => {
-              onHide();
-              action.onPress();
-            }}
-            style={styles.action}
-          />
-        )}
-      </Animated.View>
-    </View>
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.md, right: spacing.md, alignItems: 'center' },
-  interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   toast: {
     ...floatingShadow,

@@ -48,7 +48,7 @@ export function FullScreenEditor({ onClose }: { onClose: () => void }): ReactEle
         leading={<PasteButton />}
         trailing={<TextButton label={common.done} onPress={closeEditor} />}
       />
-      <CodeInput autoFocus />
+      <CodeInput />
       <View style={styles.statusBar}>
         <Field error={errors.code?.message}>
           <View style={styles.statusRow}>

@@ -9,8 +9,10 @@ import { selectRange } from '../../text/codeState';
 /** Covers the input, and puts its caret where the user taps. Screen readers skip it and reach the input itself. */
 export function HighlightedCode(): ReactElement {
   const { language, runCommand } = useCodeEditor();
-  const { code, undoStack } = useCodeState();
-  const [lastEditPosition] = useState(() => getCaretPosition(code, undoStack.at(-1)?.start ?? 0));
+  const { code, inputText, inputSelection, undoStack } = useCodeState();
+  // The caret starts at the end, but untouched code is read from its start.
+  const isUntouched = undoStack.length === 0 && inputSelection.start === inputText.length;
+  const [initialPosition] = useState(() => getCaretPosition(inputText, isUntouched ? 0 : inputSelection.start));
   const lines = useMemo(
     () => tokenizeForDisplay(code, language).tokensByLine.map(tokens => ({ tokens })),
     [code, language],
@@ -30,7 +32,7 @@ export function HighlightedCode(): ReactElement {
     >
       <CodeList
         lines={lines}
-        focusedLineIndex={lastEditPosition.lineNumber - 1}
+        focusedLineIndex={initialPosition.lineNumber - 1}
         onPressLine={(lineIndex, offset) => startEditing(getLineOffset(code, lineIndex) + offset)}
       />
     </Pressable>

@@ -20,6 +20,7 @@ export function Key({ label, icon, disabled, command }: KeyProps): ReactElement 
     <Touchable
       aria-label={label}
       disabled={disabled}
+      isRepeatable
       onPress={() => runCommand(command)}
       onFocus={() => setHasFocus(true)}
       onBlur={() => setHasFocus(false)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Snippet } from '../../../../domain/snippet';
 import { useMessages } from '../../../../i18n/useMessages';
@@ -32,6 +32,13 @@ export function CodePanel({ snippet, match }: CodePanelProps): ReactElement {
   const [isHighlightForced, setIsHighlightForced] = useState(false);
   const { id: snippetId, code, language } = snippet;
   const lineCount = useMemo(() => countLines(code), [code]);
+  const matchLineIndex = match && match.lineNumber - 1;
+  const scrolledLineIndex = useRef(matchLineIndex);
+
+  function openFullScreen(): void {
+    const focusedLineIndex = scrolledLineIndex.current;
+    navigation.navigate('FullScreenCode', { snippetId, match, focusedLineIndex, isWrapped, isHighlightForced });
+  }
 
   return (
     <Card>
@@ -49,7 +56,7 @@ export function CodePanel({ snippet, match }: CodePanelProps): ReactElement {
           iconSize={18}
           label={messages.snippet.fullScreen}
           color={colors.secondaryForeground}
-          onPress={() => navigation.navigate('FullScreenCode', { snippetId, match, isWrapped, isHighlightForced })}
+          onPress={openFullScreen}
         />
       </View>
       <SnippetCode
@@ -58,6 +65,10 @@ export function CodePanel({ snippet, match }: CodePanelProps): ReactElement {
         isWrapped={isWrapped}
         isHighlightForced={isHighlightForced}
         maxHeight={Math.round(height * MAX_WINDOW_HEIGHT_RATIO)}
+        focusedLineIndex={matchLineIndex}
+        onFocusedLineChange={lineIndex => {
+          scrolledLineIndex.current = lineIndex;
+        }}
         onForceHighlight={() => setIsHighlightForced(true)}
       />
     </Card>

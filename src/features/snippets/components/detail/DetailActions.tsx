@@ -36,7 +36,7 @@ export function DetailActions({ snippet }: { snippet: Snippet }): ReactElement {
       <Button
         icon="edit"
         label={messages.snippet.edit}
-        onPress={() => navigation.navigate('Editor', { snippetId })}
+        onPress={() => navigation.navigate('Editor', { snippetId, isSnippetOpen: true })}
         style={styles.button}
       />
     </BottomBar>

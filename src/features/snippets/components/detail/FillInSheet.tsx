@@ -19,11 +19,13 @@ import { splitRangesByLine } from './splitRangesByLine';
 
 const MAX_PREVIEW_HEIGHT = 180;
 
-type ValuesByName = ReadonlyMap<string, string>;
+export type ValuesByName = ReadonlyMap<string, string>;
 
 interface FillInSheetProps {
   snippet: Snippet;
   placeholders: Placeholder[];
+  initialValues: ValuesByName;
+  onChange: (valuesByName: ValuesByName) => void;
 }
 
 function buildPreviewLines({ code, language }: Snippet, valuesByName: ValuesByName): CodeLineContent[] {
@@ -33,19 +35,19 @@ function buildPreviewLines({ code, language }: Snippet, valuesByName: ValuesByNa
   return tokensByLine.map((tokens, index) => ({ tokens, markedRanges: rangesByLine[index] }));
 }
 
-export function FillInSheet({ snippet, placeholders }: FillInSheetProps): ReactElement {
+export function FillInSheet({ snippet, placeholders, initialValues, onChange }: FillInSheetProps): ReactElement {
   const messages = useMessages();
   const { close } = useCurrentOverlay();
   const copySnippet = useCopySnippet();
-  const [valuesByName, setValuesByName] = useState<ValuesByName>(new Map());
+  const [valuesByName, setValuesByName] = useState(initialValues);
   const previewValues = useDeferredValue(valuesByName);
   const previewLines = useMemo(() => buildPreviewLines(snippet, previewValues), [previewValues, snippet]);
 
   function changeValue(name: string, text: string): void {
-    setValuesByName(current => {
-      const value = Platform.OS === 'ios' ? revertSmartPunctuationInChange(current.get(name) ?? '', text) : text;
-      return new Map(current).set(name, value);
-    });
+    const value = Platform.OS === 'ios' ? revertSmartPunctuationInChange(valuesByName.get(name) ?? '', text) : text;
+    const newValues = new Map(valuesByName).set(name, value);
+    setValuesByName(newValues);
+    onChange(newValues);
   }
 
   function copyFilledCode(): void {

@@ -4,19 +4,16 @@ import type { Snippet } from '../../../../domain/snippet';
 import { useMessages } from '../../../../i18n/useMessages';
 import type { CodeMatch } from '../../../../shared/routes';
 import { colors, CONTENT_PADDING } from '../../../../shared/theme/tokens';
-import { CodeList } from '../../../../shared/ui/code/CodeList';
+import { CodeList, type CodeListProps } from '../../../../shared/ui/code/CodeList';
 import { MAX_HIGHLIGHTED_LINE_COUNT } from '../../../../shared/ui/code/tokenizeForDisplay';
 import { Text } from '../../../../shared/ui/Text';
 import { TextButton } from '../../../../shared/ui/TextButton';
 import { useCodeLines } from '../../hooks/useCodeLines';
 
-interface SnippetCodeProps {
+interface SnippetCodeProps extends Omit<CodeListProps, 'lines'> {
   snippet: Snippet;
   match?: CodeMatch;
-  isWrapped: boolean;
   isHighlightForced: boolean;
-  maxHeight?: number;
-  bottomInset?: number;
   onForceHighlight: () => void;
 }
 
@@ -41,7 +38,7 @@ export function SnippetCode({
           <TextButton label={messages.snippet.highlightAnyway} onPress={onForceHighlight} />
         </View>
       )}
-      <CodeList {...listProps} lines={lines} focusedLineIndex={match && match.lineNumber - 1} />
+      <CodeList {...listProps} lines={lines} />
     </>
   );
 }

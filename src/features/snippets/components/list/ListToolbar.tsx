@@ -17,7 +17,7 @@ interface ListToolbarProps {
 
 export function ListToolbar({ favoritesOnly, onToggleFavorites }: ListToolbarProps): ReactElement {
   const messages = useMessages();
-  const { gutter } = useWindowLayout();
+  const { gutter, isNarrow } = useWindowLayout();
   const showOverlay = useOverlay();
   const sortName = messages.common.sortModes[useSetting('sortMode')];
 
@@ -30,7 +30,7 @@ export function ListToolbar({ favoritesOnly, onToggleFavorites }: ListToolbarPro
         onPress={() => showOverlay(<SortSheet />)}
         style={styles.sortChip}
       />
-      <FavoritesChip isActive={favoritesOnly} onPress={onToggleFavorites} />
+      <FavoritesChip isActive={favoritesOnly} isIconOnly={isNarrow} onPress={onToggleFavorites} />
       <ViewModeToggle />
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useSetting } from '../../../../shared/hooks/useSettings';
 import { useStackNavigation } from '../../../../shared/routes';
@@ -35,13 +35,18 @@ export function SnippetBrowser({ collectionId, header, banners, emptyState }: Sn
   const scope = { collectionId: collectionId ?? null, favoritesOnly };
   const query = useSnippetWindow(scope, useSetting('sortMode'), pageIndex);
 
-  function toggleFavorites(): void {
-    setFavoritesOnly(!favoritesOnly);
-    // A bulk action must not reach snippets that the filter hides.
-    selection.stopSelecting();
+  const { stopSelecting } = selection;
+  const toggleFavorites = (): void => setFavoritesOnly(!favoritesOnly);
+
+  // A selection must not keep snippets that the filter hides, or that the detail pane has deleted.
+  useEffect(stopSelecting, [favoritesOnly, query.data?.totalCount, stopSelecting]);
+
+  // The empty state has no toolbar, and the filter would hide the first new snippet.
+  if (favoritesOnly && query.data?.isEmpty) {
+    setFavoritesOnly(false);
   }
 
-  if (!query.isSuccess || (query.data.totalCount === 0 && !query.data.favoritesOnly)) {
+  if (!query.isSuccess || query.data.isEmpty) {
     return (
       <>
         <Header {...header} />

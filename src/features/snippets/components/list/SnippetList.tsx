@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SnippetSummary } from '../../../../domain/snippet';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useBottomInset } from '../../../../shared/hooks/useBottomInset';
+import { useScrollAnchor } from '../../../../shared/hooks/useScrollAnchor';
 import { useSetting } from '../../../../shared/hooks/useSettings';
 import { spacing } from '../../../../shared/theme/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../../shared/ui/FloatingButton';
@@ -13,7 +14,6 @@ import { SkeletonCard } from '../../../../shared/ui/Skeleton';
 import { VirtualList } from '../../../../shared/ui/VirtualList';
 import { useDetailPane } from '../../hooks/useDetailPane';
 import { CARD_GAP, useListLayout } from '../../hooks/useListLayout';
-import { useScrollAnchor } from '../../hooks/useScrollAnchor';
 import type { Selection } from '../../hooks/useSelection';
 import { useSnippetActions } from '../../hooks/useSnippetActions';
 import { PAGE_SIZE, type SnippetWindow } from '../../hooks/useSnippetWindow';
@@ -57,7 +57,7 @@ export function SnippetList({
   );
 
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const recordScrollAnchor = useScrollAnchor(listRef, columnCount);
+  const recordScrollAnchor = useScrollAnchor(listRef, `${columnCount}x${cardWidth}`);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();

@@ -1,10 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useMessages } from '../../../../i18n/useMessages';
+import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
 import { colors } from '../../../../shared/theme/tokens';
 import { BarButton } from '../../../../shared/ui/BarButton';
 import { BottomBar } from '../../../../shared/ui/BottomBar';
 import { useExportSnippets } from '../../../backup/hooks/useExport';
 import { useBulkActions } from '../../hooks/useBulkActions';
+import { useHiddenTabBar } from '../../hooks/useHiddenTabBar';
 
 interface SelectionBarProps {
   selectedIds: ReadonlySet<string>;
@@ -18,8 +21,11 @@ export function SelectionBar({ selectedIds, collectionId, onCompleted }: Selecti
   const actions = useBulkActions(selectedIds, onCompleted);
   const exportSnippets = useExportSnippets();
   const isEmpty = selectedIds.size === 0;
+  // A phone has no room for two bars.
+  const replacesTabBar = !useWindowLayout().isTablet;
+  useHiddenTabBar(replacesTabBar);
 
-  return (
+  const bar = (
     <BottomBar role="toolbar">
       <BarButton
         icon="create_new_folder"
@@ -60,4 +66,6 @@ export function SelectionBar({ selectedIds, collectionId, onCompleted }: Selecti
       />
     </BottomBar>
   );
+  // Without a tab bar in its context, the bar adds the bottom inset.
+  return replacesTabBar ? <BottomTabBarHeightContext value={undefined}>{bar}</BottomTabBarHeightContext> : bar;
 }

@@ -3,12 +3,12 @@ import { type RefObject, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /**
- * Keeps a list's first visible item in view when a rotation changes `columnCount`. Returns the list's scroll handler,
- * which records that item.
+ * Keeps a list's first visible item in view when `layoutKey` changes, as it does on a rotation. Returns the list's
+ * scroll handler, which records that item.
  */
 export function useScrollAnchor<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  columnCount: number,
+  layoutKey: number | string,
 ): (event: NativeSyntheticEvent<NativeScrollEvent>) => void {
   const anchor = useRef({ index: 0, listWidth: 0 });
 
@@ -16,7 +16,7 @@ export function useScrollAnchor<Item>(
     if (anchor.current.index > 0) {
       listRef.current?.scrollToIndex({ index: anchor.current.index, animated: false });
     }
-  }, [columnCount, listRef]);
+  }, [layoutKey, listRef]);
 
   return ({ nativeEvent }) => {
     const listWidth = nativeEvent.layoutMeasurement.width;
