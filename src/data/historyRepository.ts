@@ -5,7 +5,6 @@ import type { RepositoryContext } from './repositoryContext';
 import { readStoredSnippet } from './snippets/readStoredSnippets';
 import { replaceSnippets } from './snippets/writeStoredSnippets';
 import { executeForSnippet } from './statements';
-import { runSecureDeletion } from './vacuum';
 
 async function readRowId(transaction: StatementExecutor, snippetId: string): Promise<number> {
   const sql = 'SELECT row_id AS rowId FROM snippet WHERE id = ?1';
@@ -13,7 +12,7 @@ async function readRowId(transaction: StatementExecutor, snippetId: string): Pro
   return rowId;
 }
 
-export function createHistoryRepository({ database, titleOrder }: RepositoryContext): HistoryRepository {
+export function createHistoryRepository({ database, secureDeleter, titleOrder }: RepositoryContext): HistoryRepository {
   return {
     listVersions: snippetId =>
       database.runTransaction(async transaction =>
@@ -40,7 +39,7 @@ export function createHistoryRepository({ database, titleOrder }: RepositoryCont
       }),
 
     clearHistory: snippetId =>
-      runSecureDeletion(database, async transaction => {
+      secureDeleter.runDeletion(async transaction => {
         const rowId = await readRowId(transaction, snippetId);
         await transaction.executeStatement('DELETE FROM snippet_version WHERE snippet_row_id = ?', [rowId]);
       }),

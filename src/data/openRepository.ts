@@ -6,6 +6,7 @@ import type { Repository } from './repository';
 import type { RepositoryContext } from './repositoryContext';
 import { migrateDatabase, MIGRATIONS } from './schema/migrations';
 import { createSearchRepository } from './search/searchRepository';
+import { createSecureDeleter } from './secureDeleter';
 import { createSettingsRepository, insertDefaultSettings } from './settingsRepository';
 import { createSnippetRepository } from './snippets/snippetRepository';
 import { TitleOrder } from './snippets/titleOrder';
@@ -34,7 +35,12 @@ export async function openRepository(database: Database): Promise<Repository> {
     await insertDefaultSettings(transaction);
   });
 
-  const context: RepositoryContext = { database, titleOrder: new TitleOrder(), mergedTagIds: new Map() };
+  const context: RepositoryContext = {
+    database,
+    secureDeleter: createSecureDeleter(database),
+    titleOrder: new TitleOrder(),
+    mergedTagIds: new Map(),
+  };
   return {
     snippets: createSnippetRepository(context),
     search: createSearchRepository(context),

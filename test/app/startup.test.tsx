@@ -42,7 +42,7 @@ it('deletes the cached files of the previous launch', async () => {
 
 it('runs a pending VACUUM when the app goes to the background', async () => {
   const services = await createTestServices();
-  await services.database.executeStatement('UPDATE settings SET deletions_since_vacuum = 1');
+  await services.database.executeStatement('UPDATE settings SET is_vacuum_pending = 1');
   await renderApp(services);
 
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));

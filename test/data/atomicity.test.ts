@@ -52,14 +52,14 @@ it.each([
   await repository.drafts.saveDraft('a', buildDraftContent());
   const originalState = await readObservableState();
 
-  // The loop ends when the failing offset is past the last statement.
+  // The loop ends when the failing offset is past the COMMIT.
   for (let offset = 0; ; offset++) {
     const initialStatementCount = database.statements.length;
     database.failAtStatement(offset);
     const [outcome] = await Promise.allSettled([writeRecords()]);
     database.clearFailure();
     if (outcome.status === 'fulfilled') {
-      expect(database.statements.length - initialStatementCount).toBe(offset);
+      expect(database.statements[initialStatementCount + offset - 1]).toBe('COMMIT');
       break;
     }
     expect(outcome.reason.message).toContain('SQLITE_FULL');

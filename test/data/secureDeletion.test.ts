@@ -18,6 +18,10 @@ beforeEach(async () => {
   repository = await createFakeRepository(database);
 });
 
+function countVacuums() {
+  return database.statements.filter(sql => sql === 'VACUUM').length;
+}
+
 function listMarkersInFile() {
   const fileText = Buffer.from(database.exportBytes()).toString('latin1');
   return [...new Set(fileText.toLowerCase().match(/secret_[a-z\d]+_/g))].sort();
@@ -98,7 +102,20 @@ describe('after a deletion from a file of over 1 MB', () => {
   });
 
   it('defers VACUUM', () => {
-    expect(database.statements).not.toContain('VACUUM');
+    expect(countVacuums()).toBe(0);
+  });
+
+  it('runs VACUUM once for two concurrent calls', async () => {
+    await Promise.all([repository.library.runPendingVacuum(), repository.library.runPendingVacuum()]);
+
+    expect(countVacuums()).toBe(1);
+  });
+
+  it('runs VACUUM again for a deletion that was requested during one', async () => {
+    await Promise.all([repository.library.runPendingVacuum(), repository.snippets.deleteSnippets(['1'])]);
+    await repository.library.runPendingVacuum();
+
+    expect(countVacuums()).toBe(2);
   });
 
   it('erases the stale copies in runPendingVacuum, also after a restart', async () => {
@@ -108,20 +125,16 @@ describe('after a deletion from a file of over 1 MB', () => {
 
     expect(listMarkersInFile()).not.toContain('secret_deleted_');
   });
-
-  it('runs VACUUM only once', async () => {
-    await repository.library.runPendingVacuum();
-    await repository.library.runPendingVacuum();
-
-    expect(database.statements.filter(sql => sql === 'VACUUM')).toHaveLength(1);
-  });
 });
 
-it('releases the disk space after deleting all data', async () => {
+it.each([
+  ['deleting all data', () => repository.library.deleteAllData()],
+  ['a restore', () => repository.library.restoreRecords(buildLibraryRecords([]), DEFAULT_SETTINGS)],
+])('releases the disk space after %s', async (_description, clearLibrary) => {
   const emptyByteCount = database.exportBytes().length;
   await createSnippet(repository, { code: 'a'.repeat(200_000) });
 
-  await repository.library.deleteAllData();
+  await clearLibrary();
 
   expect(database.exportBytes().length).toBe(emptyByteCount);
 });

@@ -3,7 +3,6 @@ import type { LibraryRepository } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { insertDefaultSettings, writeSettings } from '../settingsRepository';
 import type { TitleOrder } from '../snippets/titleOrder';
-import { runPendingVacuum, runSecureDeletion } from '../vacuum';
 import { mergeRecords } from './mergeRecords';
 import { openSnapshot } from './openSnapshot';
 import { planMerge } from './planMerge';
@@ -18,7 +17,7 @@ async function clearLibrary(transaction: StatementExecutor, titleOrder: TitleOrd
   }
 }
 
-export function createLibraryRepository({ database, titleOrder }: RepositoryContext): LibraryRepository {
+export function createLibraryRepository({ database, secureDeleter, titleOrder }: RepositoryContext): LibraryRepository {
   return {
     previewMerge: async (records, strategy) => {
       const plan = await database.runTransaction(transaction => planMerge(transaction, records.snippets, strategy));
@@ -29,7 +28,7 @@ export function createLibraryRepository({ database, titleOrder }: RepositoryCont
       database.runTransaction(transaction => mergeRecords(transaction, titleOrder, { records, strategy, onProgress })),
 
     restoreRecords: (records, settings, onProgress) =>
-      database.runTransaction(async transaction => {
+      secureDeleter.runDeletion(async transaction => {
         await clearLibrary(transaction, titleOrder);
         await writeSettings(transaction, settings);
         return mergeRecords(transaction, titleOrder, { records, strategy: 'keepStored', onProgress });
@@ -39,12 +38,12 @@ export function createLibraryRepository({ database, titleOrder }: RepositoryCont
       database.runTransaction(async transaction => reader(await openSnapshot(transaction, options))),
 
     deleteAllData: () =>
-      runSecureDeletion(database, async transaction => {
+      secureDeleter.runDeletion(async transaction => {
         await clearLibrary(transaction, titleOrder);
         await transaction.executeStatement('DELETE FROM settings');
         await insertDefaultSettings(transaction);
       }),
 
-    runPendingVacuum: () => runPendingVacuum(database),
+    runPendingVacuum: secureDeleter.runPendingVacuum,
   };
 }

@@ -106,6 +106,6 @@ export const INITIAL_SCHEMA = [
     first_launch_at INTEGER NOT NULL,
     last_backup_at INTEGER,
     reminder_dismissed_at INTEGER,
-    deletions_since_vacuum INTEGER NOT NULL DEFAULT 0
+    is_vacuum_pending INTEGER NOT NULL DEFAULT 0
   )`,
 ];

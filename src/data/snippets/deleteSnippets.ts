@@ -3,16 +3,15 @@ import type { DeletedSnippets } from '../repository';
 import type { RepositoryContext } from '../repositoryContext';
 import { BOUND_IDS, executeForIds } from '../statements';
 import { insertMemberships, readMemberships } from '../taxonomy/memberships';
-import { runSecureDeletion } from '../vacuum';
 import { planReadBatches, readStoredSnippets } from './readStoredSnippets';
 import { splitIntoWriteBatches, type StoredSnippet } from './storedSnippet';
 import { writeSnippets } from './writeStoredSnippets';
 
 export function deleteSnippets(
-  { database, titleOrder }: RepositoryContext,
+  { secureDeleter, titleOrder }: RepositoryContext,
   snippetIds: string[],
 ): Promise<DeletedSnippets> {
-  return runSecureDeletion(database, async transaction => {
+  return secureDeleter.runDeletion(async transaction => {
     const memberships = await readMemberships(transaction, snippetIds);
     const snippets: StoredSnippet[] = [];
     for (const batch of await planReadBatches(transaction, snippetIds, { includeVersions: true })) {
