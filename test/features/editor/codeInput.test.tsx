@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform, TextInput } from 'react-native';
 import { advanceTime, enterText, pressBackButton, pressButton, pressControl } from '../../support/renderApp';
 import { openNewSnippet, openStoredSnippet, pasteText, readSnippets, sendInputEvent } from './editorActions';
 
@@ -83,6 +84,26 @@ describe('full screen', () => {
     await sendInputEvent('Code', 'selectionChange', { selection: { start: 6, end: 6 } });
 
     expect(screen.getByText('Ln 2, Col 3')).toBeOnTheScreen();
+  });
+
+  it('has the native input focus itself on Android', async () => {
+    await openNewSnippet();
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await pressButton('Full screen');
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    expect(screen.getByLabelText('Code')).toHaveProp('autoFocus', true);
+  });
+
+  it('does not focus the inline input on Done', async () => {
+    await openNewSnippet();
+    await pressButton('Full screen');
+    jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await pressButton('Done');
+
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled();
   });
 
   it('shares the undo history with the inline input', async () => {

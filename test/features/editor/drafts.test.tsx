@@ -151,6 +151,15 @@ describe('resuming', () => {
     });
   });
 
+  it('deletes the draft when its changes are reverted', async () => {
+    const { repository } = await resumeDraftOfStoredSnippet();
+
+    await enterText('Code', 'stored code');
+    await advanceTime(DRAFT_DELAY_MS);
+
+    expect(await repository.drafts.listDrafts()).toEqual([]);
+  });
+
   it('opens the detail after Save', async () => {
     await resumeDraftOfStoredSnippet();
 

@@ -26,8 +26,9 @@ export function useDraftWriter(
   const draftWriter = useMemo(() => {
     // A mutation would start asynchronously. A direct call enters the database's queue at once, ahead of a later Save.
     async function writeDraft(): Promise<void> {
-      const hasUnsavedChanges = isDraftRestored || isDirty.current;
       const changedFields = getChangedFields(getValues(), storedValues);
+      // The collection that a new snippet starts in is a changed field, but does not make the form dirty.
+      const hasUnsavedChanges = Object.keys(changedFields).length > 0 && (isDraftRestored || isDirty.current);
       await (hasUnsavedChanges ? drafts.saveDraft(snippetId, changedFields) : drafts.deleteDraft(snippetId));
       await queryClient.invalidateQueries({ queryKey: cacheKeys.drafts });
     }

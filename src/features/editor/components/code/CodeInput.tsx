@@ -13,7 +13,7 @@ import { HighlightedCode } from './HighlightedCode';
  * Fills its parent. Styled text in a native input is replaced whole on each keystroke, which moves the caret and the
  * scroll position. The input is therefore plain, and highlighted code covers it while it is not focused.
  */
-export function CodeInput(): ReactElement {
+export function CodeInput({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   const { editor } = useMessages();
   const font = useCodeFont();
   const { isEditing, isEmpty, setHasFocus, updateState } = useCodeEditor();
@@ -34,6 +34,7 @@ export function CodeInput(): ReactElement {
         {...VERBATIM_INPUT_PROPS}
         ref={inputRef}
         multiline
+        autoFocus={autoFocus}
         allowFontScaling={false}
         aria-label={editor.code}
         placeholder={editor.codePlaceholder}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { getCaretPosition } from '../../../../domain/text/caret';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useBackButton } from '../../../../shared/hooks/useBackButton';
@@ -31,11 +31,13 @@ export function FullScreenEditor({ onClose }: { onClose: () => void }): ReactEle
   const { common, editor } = useMessages();
   const { control, getValues } = useEditorForm();
   const { errors } = useFormState({ control, name: 'code' });
-  const { language, isLanguageDetected, setHasFocus } = useCodeEditor();
+  const { language, isLanguageDetected, setHasFocus, updateState } = useCodeEditor();
 
   function closeEditor(): void {
     // An input that unmounts sends no blur event.
     setHasFocus(false);
+    // A controlled selection would make the inline input take the focus when it mounts.
+    updateState(state => ({ ...state, isSelectionControlled: false }));
     onClose();
   }
 
@@ -48,7 +50,8 @@ export function FullScreenEditor({ onClose }: { onClose: () => void }): ReactEle
         leading={<PasteButton />}
         trailing={<TextButton label={common.done} onPress={closeEditor} />}
       />
-      <CodeInput />
+      {/* Android runs a `focus` command before it attaches a new view, and then opens no keyboard. */}
+      <CodeInput autoFocus={Platform.OS === 'android'} />
       <View style={styles.statusBar}>
         <Field error={errors.code?.message}>
           <View style={styles.statusRow}>
