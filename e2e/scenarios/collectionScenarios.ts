@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton, getCard, openEmptyLibrary, openSampleLibrary, openTab, setDatabaseMode } from '../support/preview';
+import { getButton, getCard, openEmptyLibrary, openSampleLibrary, openTab } from '../support/preview';
+import { captureErrorAndLoading } from './captureErrorAndLoading';
 import type { Scenario } from './scenario';
 
 export const collectionScenarios: Record<string, Scenario> = {
@@ -42,17 +43,7 @@ export const collectionScenarios: Record<string, Scenario> = {
     const { collections, common, library } = messages;
     const name = 'Infrastructure and release automation';
     await openEmptyLibrary(page);
-    await setDatabaseMode(page, 'failing');
-    await openTab(page, common.tabs.Collections);
-    await expect(getButton(page, common.retry)).toBeVisible();
-    await captureState('error');
-
-    await setDatabaseMode(page, 'slow');
-    await getButton(page, common.retry).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureState('loading');
-
-    await setDatabaseMode(page, 'normal');
+    await captureErrorAndLoading({ page, messages, captureState }, () => openTab(page, common.tabs.Collections));
     await expect(page.getByText(collections.emptyMessage)).toBeVisible();
     await captureState('start');
 

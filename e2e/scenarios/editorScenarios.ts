@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getField, waitForDraft } from '../support/editor';
 import { getButton, getCard, openEmptyLibrary, openSampleLibrary, setDatabaseMode } from '../support/preview';
+import { captureErrorAndLoading } from './captureErrorAndLoading';
 import type { Scenario } from './scenario';
 
 const PYTHON_CODE = String.raw`import re
@@ -82,17 +83,9 @@ export const editorScenarios: Record<string, Scenario> = {
     await expect(page.getByText(library.draftTitle)).toBeVisible();
     await captureState('banner');
 
-    await setDatabaseMode(page, 'failing');
-    await getButton(page, library.continueDraft).click();
-    await expect(page.getByText(common.readFailedTitle)).toBeVisible();
-    await captureState('read-error');
-
-    await setDatabaseMode(page, 'slow');
-    await getButton(page, common.retry).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureState('loading');
-
-    await setDatabaseMode(page, 'normal');
+    await captureErrorAndLoading({ page, messages, captureState }, () =>
+      getButton(page, library.continueDraft).click(),
+    );
     await expect(getButton(page, editor.startOver)).toBeVisible();
     await captureState('restored');
 

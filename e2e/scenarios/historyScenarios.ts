@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton, getCard, openSampleLibrary, setDatabaseMode } from '../support/preview';
+import { getButton, getCard, openSampleLibrary } from '../support/preview';
+import { captureErrorAndLoading } from './captureErrorAndLoading';
 import type { Scenario } from './scenario';
 
 export const historyScenarios: Record<string, Scenario> = {
@@ -8,17 +9,7 @@ export const historyScenarios: Record<string, Scenario> = {
     await openSampleLibrary(page);
     await getCard(page, 'useDebounce hook').click();
     await getButton(page, common.moreActions).click();
-    await setDatabaseMode(page, 'failing');
-    await getButton(page, snippet.history).click();
-    await expect(getButton(page, common.retry)).toBeVisible();
-    await captureState('error');
-
-    await setDatabaseMode(page, 'slow');
-    await getButton(page, common.retry).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureState('loading');
-
-    await setDatabaseMode(page, 'normal');
+    await captureErrorAndLoading({ page, messages, captureState }, () => getButton(page, snippet.history).click());
     await expect(getButton(page, new RegExp(history.firstVersion))).toBeVisible();
     await captureState('newest-version');
 

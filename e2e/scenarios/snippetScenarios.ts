@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton, getCard, openSampleLibrary, setDatabaseMode } from '../support/preview';
+import { getButton, getCard, openSampleLibrary } from '../support/preview';
+import { captureErrorAndLoading } from './captureErrorAndLoading';
 import type { Scenario } from './scenario';
 
 export const snippetScenarios: Record<string, Scenario> = {
@@ -8,17 +9,7 @@ export const snippetScenarios: Record<string, Scenario> = {
     await openSampleLibrary(page);
     await expect(getCard(page, 'useDebounce hook')).toBeVisible();
 
-    await setDatabaseMode(page, 'failing');
-    await getCard(page, 'useDebounce hook').click();
-    await expect(page.getByText(common.readFailedTitle)).toBeVisible();
-    await captureState('error');
-
-    await setDatabaseMode(page, 'slow');
-    await getButton(page, common.retry).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureState('loading');
-
-    await setDatabaseMode(page, 'normal');
+    await captureErrorAndLoading({ page, messages, captureState }, () => getCard(page, 'useDebounce hook').click());
     await expect(getButton(page, snippet.fullScreen)).toBeVisible();
     await captureState('content');
 

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { getButton, getCard, openEmptyLibrary, openSampleLibrary, openTab, setDatabaseMode } from '../support/preview';
+import { getButton, getCard, openEmptyLibrary, openSampleLibrary, openTab } from '../support/preview';
+import { captureErrorAndLoading } from './captureErrorAndLoading';
 import type { Scenario } from './scenario';
 
 export const taxonomyScenarios: Record<string, Scenario> = {
@@ -48,16 +49,7 @@ export const taxonomyScenarios: Record<string, Scenario> = {
     const { common, taxonomy } = messages;
     await openEmptyLibrary(page);
     await openTab(page, common.tabs.Settings);
-    await setDatabaseMode(page, 'failing');
-    await getButton(page, taxonomy.title).click();
-    await expect(getButton(page, common.retry)).toBeVisible();
-    await captureState('error');
-
-    await setDatabaseMode(page, 'slow');
-    await getButton(page, common.retry).click();
-    await expect(page.getByRole('progressbar')).toBeVisible();
-    await captureState('loading');
-
+    await captureErrorAndLoading({ page, messages, captureState }, () => getButton(page, taxonomy.title).click());
     await expect(page.getByText(taxonomy.tags.emptyTitle)).toBeVisible();
     await captureState('tags');
   },
