@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Repository } from '../data/repository';
 
-/** Erases the last traces of deleted text from a large library while the user is not waiting for it. */
+/** Runs the deferred VACUUM of a large library when the app enters the background. */
 export function useBackgroundVacuum(repository: Repository | undefined): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {

@@ -31,6 +31,12 @@ export function parseSearchTerms(query: string): string[] {
   return [...new Set(foldText(query).match(/\S+/g))];
 }
 
+/** Keeps the `items` whose folded text contains the folded `query`. */
+export function filterByText<Item>(items: Item[], query: string, getText: (item: Item) => string): Item[] {
+  const foldedQuery = foldText(query);
+  return items.filter(item => foldText(getText(item)).includes(foldedQuery));
+}
+
 function findOccurrences(foldedText: string, term: string): TextRange[] {
   const ranges: TextRange[] = [];
   let start = term === '' ? -1 : foldedText.indexOf(term);

@@ -11,7 +11,7 @@ export function SettingsProviders({ children }: PropsWithChildren): ReactElement
   const { getDeviceLocale } = useServices();
   const locale = useSetting('locale');
   const accentColor = useSetting('accentColor');
-  // A new size re-renders the code of every mounted screen, which must not hold up the slider.
+  // A new size re-renders the code of every mounted screen, which must not block the slider.
   const fontSize = useDeferredValue(useSetting('fontSize'));
   const messages = useMemo(() => getMessages(locale, getDeviceLocale()), [getDeviceLocale, locale]);
   const accent = useMemo(() => createAccent(accentColor), [accentColor]);

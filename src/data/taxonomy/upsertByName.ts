@@ -1,8 +1,8 @@
 import { v7 as createId } from 'uuid';
+import { getDefaultCollectionColor } from '../../domain/getDefaultCollectionColor';
 import type { CollectionRecord, NameRecord } from '../../domain/libraryRecords';
 import { getNameKey } from '../../domain/nameKey';
 import { foldText } from '../../domain/searchText';
-import { ACCENT_COLORS } from '../../domain/settings';
 import { normalizeTag, normalizeTags, validateName, validateTag } from '../../domain/validation';
 import { assertValid } from '../../domain/validationProblem';
 import type { SqlValue, StatementExecutor } from '../database';
@@ -69,7 +69,7 @@ export function upsertCollections(
 ): Promise<IdsByName> {
   const rows = listDistinctRecords(records, getNameKey).map(([nameKey, record], index) => {
     assertValid(validateName(record.name));
-    const color = record.color ?? ACCENT_COLORS[index % ACCENT_COLORS.length];
+    const color = record.color ?? getDefaultCollectionColor(index);
     const createdAt = record.createdAt ?? Date.now();
     return [nameKey, record.name.trim(), color, createdAt, record.updatedAt ?? createdAt];
   });

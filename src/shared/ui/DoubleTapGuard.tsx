@@ -27,17 +27,19 @@ export function useDoubleTapGuard(): (event: GestureResponderEvent) => void {
  * after a re-sort. A transparent view takes the second tap of a double tap, so that it cannot press that control.
  */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
-  const [point, setPoint] = useState<PagePoint | null>(null);
+  const [blockedPoint, setBlockedPoint] = useState<PagePoint | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setPoint(null), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setBlockedPoint(null), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [point]);
+  }, [blockedPoint]);
 
   return (
-    <TapListenerContext value={setPoint}>
+    <TapListenerContext value={setBlockedPoint}>
       {children}
-      {point && <View collapsable={false} style={[styles.blockedArea, { left: point.pageX, top: point.pageY }]} />}
+      {blockedPoint && (
+        <View collapsable={false} style={[styles.blockedArea, { left: blockedPoint.pageX, top: blockedPoint.pageY }]} />
+      )}
     </TapListenerContext>
   );
 }

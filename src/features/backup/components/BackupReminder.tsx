@@ -8,8 +8,8 @@ import { colors } from '../../../shared/theme/tokens';
 import { Banner } from '../../../shared/ui/Banner';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { TextButton } from '../../../shared/ui/TextButton';
+import { useBackUpLibrary } from '../hooks/useBackUpLibrary';
 import { useBackupStatus } from '../hooks/useBackupStatus';
-import { useBackUpLibrary } from '../hooks/useExport';
 
 export function BackupReminder(): ReactElement | null {
   const { repository } = useServices();

@@ -5,8 +5,8 @@ import { cacheKeys } from '../../../shared/cacheKeys';
 import { useLibraryMutation } from '../../../shared/hooks/useLibraryMutation';
 import { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
 import { type ErrorAction, ErrorDialog } from '../components/ErrorDialog';
+import { createProgressDisplay, type ProgressDisplay } from '../createProgressDisplay';
 import { formatRefusal } from '../operations/formatImportProblems';
-import { createProgressDisplay, type ProgressDisplay } from './createProgressDisplay';
 
 interface DataOperationOptions<Result, Variables> {
   operation: (progress: ProgressDisplay, variables: Variables) => Promise<Result>;

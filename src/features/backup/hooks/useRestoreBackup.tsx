@@ -8,10 +8,10 @@ import { hasAction, useToast } from '../../../shared/ui/toast/ToastProvider';
 import { InvalidBackupSheet } from '../components/InvalidBackupSheet';
 import { RestoreWarningDialog } from '../components/RestoreWarningDialog';
 import { ResultSheet } from '../components/ResultSheet';
-import { applyRestore, type BackupInspection, inspectBackup, type RestorePlan } from '../operations/restoreLibrary';
+import { applyRestore, inspectBackup, type BackupInspection, type RestorePlan } from '../operations/restoreLibrary';
+import { useApplyImportPlan } from './useApplyImportPlan';
+import { useBackUpLibrary } from './useBackUpLibrary';
 import { useDataOperation } from './useDataOperation';
-import { useBackUpLibrary } from './useExport';
-import { useApplyImportPlan } from './useImport';
 
 /** Returns the function that picks a backup, and replaces the library with it once the user accepts the warning. */
 export function useRestoreBackup(): () => void {

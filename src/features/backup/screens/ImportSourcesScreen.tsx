@@ -11,7 +11,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { ScrollContent } from '../../../shared/ui/ScrollContent';
 import { Section } from '../../../shared/ui/Section';
 import { Text } from '../../../shared/ui/Text';
-import { useImportFromSource } from '../hooks/useImport';
+import { useImportFromSource } from '../hooks/useImportFromSource';
 
 const APP_SOURCES = EXTERNAL_SOURCES.filter(source => source !== 'files');
 const SOURCE_ICONS: Record<ExternalSource, IconName> = {

@@ -1,9 +1,9 @@
 import type { CollectionInput } from '../../../domain/collection';
+import { getDefaultCollectionColor } from '../../../domain/getDefaultCollectionColor';
 import { useMessages } from '../../../i18n/useMessages';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
 import { useToast } from '../../../shared/ui/toast/ToastProvider';
-import { getDefaultCollectionColor } from '../../snippets/getDefaultCollectionColor';
 import { CollectionDialog } from '../components/CollectionDialog';
 
 /** Returns the function that shows the dialog for a new collection. */

@@ -1,12 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { cacheKeys } from '../../../shared/cacheKeys';
-import { useServices } from '../../../shared/hooks/useServices';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 
 /** The ids of the snippets in a collection. */
 export function useMemberIds(collectionId: string): UseQueryResult<ReadonlySet<string>> {
-  const { repository } = useServices();
-  return useQuery({
-    queryKey: cacheKeys.memberIds(collectionId),
-    queryFn: async () => new Set(await repository.snippets.listSnippetIds({ collectionId, favoritesOnly: false })),
-  });
+  return useRepositoryQuery(
+    cacheKeys.memberIds(collectionId),
+    async ({ snippets }) => new Set(await snippets.listSnippetIds({ collectionId, favoritesOnly: false })),
+  );
 }

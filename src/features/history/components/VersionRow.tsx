@@ -31,10 +31,10 @@ function summarizeVersion(version: SnippetVersion, snippet: Snippet, { history }
 export function VersionRow({ snippet, version, onPress }: VersionRowProps): ReactElement {
   const messages = useMessages();
   // The comparisons run after the first paint, in a render that a touch can interrupt.
-  const isSummaryDue = useDeferredValue(true, false);
+  const isDeferredRender = useDeferredValue(true, false);
   const summary = useMemo(
-    () => (isSummaryDue ? summarizeVersion(version, snippet, messages) : undefined),
-    [isSummaryDue, messages, snippet, version],
+    () => (isDeferredRender ? summarizeVersion(version, snippet, messages) : undefined),
+    [isDeferredRender, messages, snippet, version],
   );
 
   return <Row label={formatDateTime(version.savedAt, messages)} value={summary} onPress={onPress} />;

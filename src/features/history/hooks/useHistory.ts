@@ -1,7 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Snippet, SnippetVersion } from '../../../domain/snippet';
 import { cacheKeys } from '../../../shared/cacheKeys';
-import { useServices } from '../../../shared/hooks/useServices';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 
 export interface SnippetHistory {
   snippet: Snippet;
@@ -10,12 +10,8 @@ export interface SnippetHistory {
 }
 
 export function useHistory(snippetId: string): UseQueryResult<SnippetHistory> {
-  const { repository } = useServices();
-  return useQuery({
-    queryKey: cacheKeys.versions(snippetId),
-    queryFn: async () => ({
-      snippet: await repository.snippets.getSnippet(snippetId),
-      versions: await repository.history.listVersions(snippetId),
-    }),
-  });
+  return useRepositoryQuery(cacheKeys.versions(snippetId), async ({ history, snippets }) => ({
+    snippet: await snippets.getSnippet(snippetId),
+    versions: await history.listVersions(snippetId),
+  }));
 }

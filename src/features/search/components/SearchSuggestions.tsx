@@ -10,9 +10,8 @@ import { ErrorState } from '../../../shared/ui/ErrorState';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { Separator } from '../../../shared/ui/Separator';
 import { Skeleton } from '../../../shared/ui/Skeleton';
-import { TagLabel } from '../../../shared/ui/TagLabel';
 import { Text } from '../../../shared/ui/Text';
-import { Touchable } from '../../../shared/ui/Touchable';
+import { TagLinks } from '../../snippets/components/TagLinks';
 import { useCopySnippet } from '../../snippets/hooks/useCopySnippet';
 import { useDetailPane } from '../../snippets/hooks/useDetailPane';
 import { useTags } from '../../snippets/hooks/useTags';
@@ -29,7 +28,7 @@ function getMostUsedTags(tags: Tag[]): Tag[] {
 
 /** The content of the Search tab without a query or a filter. */
 export function SearchSuggestions({ onSelectTag }: { onSelectTag: (tagName: string) => void }): ReactElement {
-  const { search, snippet } = useMessages();
+  const { search } = useMessages();
   const { gutter } = useWindowLayout();
   const { detail, openDetail } = useDetailPane();
   const copySnippet = useCopySnippet();
@@ -43,8 +42,8 @@ export function SearchSuggestions({ onSelectTag }: { onSelectTag: (tagName: stri
   if (!tagsQuery.data || !copiedQuery.data) {
     return <Skeleton />;
   }
-  const tags = getMostUsedTags(tagsQuery.data);
-  if (tags.length === 0 && copiedQuery.data.length === 0) {
+  const tagNames = getMostUsedTags(tagsQuery.data).map(tag => tag.name);
+  if (tagNames.length === 0 && copiedQuery.data.length === 0) {
     return <EmptyState icon="search" title={search.emptyTitle} message={search.emptyMessage} />;
   }
 
@@ -54,21 +53,10 @@ export function SearchSuggestions({ onSelectTag }: { onSelectTag: (tagName: stri
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.sections}
     >
-      {tags.length > 0 && (
+      {tagNames.length > 0 && (
         <View style={{ paddingHorizontal: gutter }}>
           <SectionHeading title={search.mostUsedTags} />
-          <View style={styles.tags}>
-            {tags.map(({ id, name }) => (
-              <Touchable
-                key={id}
-                aria-label={snippet.searchByTag(name)}
-                onPress={() => onSelectTag(name)}
-                style={styles.tag}
-              >
-                <TagLabel text={name} isLarge />
-              </Touchable>
-            ))}
-          </View>
+          <TagLinks tagNames={tagNames} onPress={onSelectTag} style={styles.tags} />
         </View>
       )}
       <View>
@@ -99,6 +87,5 @@ export function SearchSuggestions({ onSelectTag }: { onSelectTag: (tagName: stri
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.md, paddingVertical: spacing.sm },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: -spacing.xs },
-  tag: { maxWidth: '100%' },
+  tags: { marginTop: -spacing.xs },
 });

@@ -1,6 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { cacheKeys } from '../../../shared/cacheKeys';
-import { useServices } from '../../../shared/hooks/useServices';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 import type { PickerOption } from '../../../shared/ui/overlay/PickerList';
 import { getLanguage } from '../../../syntax';
 import { useCategories } from '../../snippets/hooks/useCategories';
@@ -22,14 +22,13 @@ function buildOptions<Item extends { snippetCount: number }>(
 }
 
 /** The values that at least one snippet uses, with their counts. */
-export function useFilterOptions(isEnabled: boolean = true): FilterOptions {
-  const { repository } = useServices();
+export function useFilterOptions(isEnabled?: boolean): FilterOptions {
   const getLanguageName = useLanguageName();
-  const languagesQuery = useQuery({
-    queryKey: cacheKeys.languages,
-    queryFn: () => repository.snippets.listLanguageCounts(),
-    enabled: isEnabled,
-  });
+  const languagesQuery = useRepositoryQuery(
+    cacheKeys.languages,
+    ({ snippets }) => snippets.listLanguageCounts(),
+    isEnabled,
+  );
   const tagsQuery = useTags(isEnabled);
   const categoriesQuery = useCategories(isEnabled);
 

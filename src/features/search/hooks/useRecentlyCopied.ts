@@ -1,18 +1,17 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Repository } from '../../../data/repository';
 import type { SearchResult } from '../../../domain/search';
 import { cacheKeys } from '../../../shared/cacheKeys';
-import { useServices } from '../../../shared/hooks/useServices';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 
 const MAX_SNIPPET_COUNT = 8;
 
 /** The snippets have the shape of results without a match, so that the same row shows them. */
+async function readRecentlyCopied(repository: Repository): Promise<SearchResult[]> {
+  const snippets = await repository.snippets.listRecentlyCopied(MAX_SNIPPET_COUNT);
+  return snippets.map(snippet => ({ snippet, matchedFields: [], codeExcerpt: null, descriptionExcerpt: null }));
+}
+
 export function useRecentlyCopied(isEnabled: boolean): UseQueryResult<SearchResult[]> {
-  const { repository } = useServices();
-  return useQuery({
-    queryKey: cacheKeys.recentlyCopied,
-    queryFn: () => repository.snippets.listRecentlyCopied(MAX_SNIPPET_COUNT),
-    select: snippets =>
-      snippets.map(snippet => ({ snippet, matchedFields: [], codeExcerpt: null, descriptionExcerpt: null })),
-    enabled: isEnabled,
-  });
+  return useRepositoryQuery(cacheKeys.recentlyCopied, readRecentlyCopied, isEnabled);
 }

@@ -9,10 +9,11 @@ import { colors } from '../../../shared/theme/tokens';
 import { Row } from '../../../shared/ui/Row';
 import { Section } from '../../../shared/ui/Section';
 import { Text } from '../../../shared/ui/Text';
+import { useBackUpLibrary } from '../../backup/hooks/useBackUpLibrary';
 import { useBackupStatus } from '../../backup/hooks/useBackupStatus';
 import { useDeleteAllData } from '../../backup/hooks/useDeleteAllData';
-import { useBackUpLibrary, useExportSnippets } from '../../backup/hooks/useExport';
-import { useImportJson } from '../../backup/hooks/useImport';
+import { useExportSnippets } from '../../backup/hooks/useExportSnippets';
+import { useImportJson } from '../../backup/hooks/useImportJson';
 import { useRestoreBackup } from '../../backup/hooks/useRestoreBackup';
 
 function formatLastBackup({ lastBackupAt }: BackupStatus, messages: Messages): string {

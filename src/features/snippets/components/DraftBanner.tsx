@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useMessages } from '../../../i18n/useMessages';
 import { cacheKeys } from '../../../shared/cacheKeys';
 import { useLibraryMutation } from '../../../shared/hooks/useLibraryMutation';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useStackNavigation } from '../../../shared/routes';
 import { Banner } from '../../../shared/ui/Banner';
@@ -16,7 +16,7 @@ export function DraftBanner(): ReactElement | null {
   const { library } = useMessages();
   const navigation = useStackNavigation();
   const showOverlay = useOverlay();
-  const { data: drafts } = useQuery({ queryKey: cacheKeys.drafts, queryFn: () => repository.drafts.listDrafts() });
+  const { data: drafts } = useRepositoryQuery(cacheKeys.drafts, () => repository.drafts.listDrafts());
   const { mutate: deleteDraft } = useLibraryMutation({
     mutationFn: (snippetId: string | null) => repository.drafts.deleteDraft(snippetId),
     staleKeys: [cacheKeys.drafts],

@@ -5,7 +5,7 @@ import { useStackNavigation } from '../../../shared/routes';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { TextButton } from '../../../shared/ui/TextButton';
-import { useImportJson } from '../../backup/hooks/useImport';
+import { useImportJson } from '../../backup/hooks/useImportJson';
 import { EditorIllustration } from './EditorIllustration';
 
 /** In a shorter window the illustration would push the buttons out of view. */

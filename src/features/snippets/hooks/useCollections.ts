@@ -1,14 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Collection } from '../../../domain/collection';
 import { cacheKeys } from '../../../shared/cacheKeys';
-import { useServices } from '../../../shared/hooks/useServices';
+import { useRepositoryQuery } from '../../../shared/hooks/useRepositoryQuery';
 
-/** A screen that stays mounted passes its focus as `isEnabled`, so that writes elsewhere do not recount for it. */
-export function useCollections(isEnabled: boolean = true): UseQueryResult<Collection[]> {
-  const { repository } = useServices();
-  return useQuery({
-    queryKey: cacheKeys.collections,
-    queryFn: () => repository.collections.listCollections(),
-    enabled: isEnabled,
-  });
+export function useCollections(isEnabled?: boolean): UseQueryResult<Collection[]> {
+  return useRepositoryQuery(cacheKeys.collections, ({ collections }) => collections.listCollections(), isEnabled);
 }

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { foldText } from '../../../domain/searchText';
+import { filterByText } from '../../../domain/searchText';
 import { useMessages } from '../../../i18n/useMessages';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { useWindowLayout } from '../../../shared/hooks/useWindowLayout';
@@ -33,8 +33,7 @@ export function EntryList({ kind, entries, onPress }: EntryListProps): ReactElem
   }
 
   const query = inputText.trim();
-  const foldedQuery = foldText(query);
-  const matchingEntries = entries.filter(entry => foldText(entry.name).includes(foldedQuery));
+  const matchingEntries = filterByText(entries, query, entry => entry.name);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { countCodePoints, truncateText } from '../../../domain/codePoints';
 import type { TextRange } from '../../../domain/search';
 import type { Token, TokenType } from '../../../syntax';
+import { joinTokens } from './tokenizeForDisplay';
 
 const TAB_WIDTH = 4;
 const WIDE_CHARACTER = /[\u1100-\uffff]/g;
@@ -81,10 +82,9 @@ export function buildDisplayLine(tokens: Token[], maxColumnCount: number, marked
 
 /** Returns the offset in the line's text whose displayed position is nearest to `column`, which may be fractional. */
 export function findOffsetAtColumn(tokens: Token[], column: number): number {
-  const lineText = tokens.map(token => token.text).join('');
   let offset = 0;
   let startColumn = 0;
-  for (const character of lineText.replace(/\r$/, '')) {
+  for (const character of joinTokens(tokens).replace(/\r$/, '')) {
     const width = character.match(WIDE_CHARACTER) ? 2 : expandTabs(character, startColumn).length;
     if (startColumn + width / 2 > column) {
       break;

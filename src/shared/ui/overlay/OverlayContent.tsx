@@ -35,7 +35,7 @@ export interface OverlayBodyProps {
    * does not scroll, for children that hold a virtualized list.
    */
   layout?: 'form' | 'rows' | 'list';
-  /** Buttons that stay visible while the body scrolls. They give way to a field when the height is compact. */
+  /** Buttons that stay visible while the body scrolls. They are hidden when the height is compact. */
   footer?: ReactNode;
   children?: ReactNode;
 }

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getNameKey } from '../../../domain/nameKey';
-import { foldText } from '../../../domain/searchText';
+import { filterByText } from '../../../domain/searchText';
 import { formatWriteError } from '../../../i18n/formatWriteError';
 import { useMessages } from '../../../i18n/useMessages';
 import { useLibraryMutation } from '../../hooks/useLibraryMutation';
@@ -42,7 +42,7 @@ export function PickerSheet({
   fallback,
   initialValues = [],
   isMultiple = false,
-  filterOptions = query => filterByLabel(options, query),
+  filterOptions = query => filterByText(options, query, option => option.label),
   createOption,
   onChange,
 }: PickerSheetProps): ReactElement {
@@ -120,11 +120,6 @@ export function PickerSheet({
       )}
     </Sheet>
   );
-}
-
-function filterByLabel(options: PickerOption[], query: string): PickerOption[] {
-  const foldedQuery = foldText(query);
-  return options.filter(option => foldText(option.label).includes(foldedQuery));
 }
 
 function findByLabel(options: PickerOption[], label: string): PickerOption | undefined {

@@ -14,7 +14,7 @@ interface ToastEntry extends ToastContent {
 interface ToastController {
   /** A toast with an action and one without are shown together, so that "Copied" never replaces a pending Undo. */
   showToast(content: ToastContent): void;
-  removeToasts(isMatch: (toast: ToastEntry) => boolean): void;
+  removeToasts(predicate: (toast: ToastEntry) => boolean): void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -38,7 +38,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         const newEntry = { ...content, id: nextId.current++ };
         setEntries(current => [...current.filter(entry => hasAction(entry) !== hasAction(content)), newEntry]);
       },
-      removeToasts: isMatch => setEntries(current => current.filter(entry => !isMatch(entry))),
+      removeToasts: predicate => setEntries(current => current.filter(entry => !predicate(entry))),
     }),
     [],
   );

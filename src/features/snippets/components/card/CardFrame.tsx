@@ -8,7 +8,7 @@ import { Layer } from '../../../../shared/ui/Layer';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { CopyButton, FlagButtons } from '../SnippetButtons';
-import type { SnippetCardProps } from './cardProps';
+import type { SnippetCardProps } from './snippetCardProps';
 
 type Offsets = Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 

@@ -6,8 +6,8 @@ import { CodePreview } from '../../../../shared/ui/code/CodePreview';
 import { Text } from '../../../../shared/ui/Text';
 import { LanguageLabel } from '../LanguageLabel';
 import { CardFrame } from './CardFrame';
-import type { SnippetCardProps } from './cardProps';
 import { CardTags } from './CardTags';
+import type { SnippetCardProps } from './snippetCardProps';
 
 export const GridCard = memo(function GridCardView(props: SnippetCardProps): ReactElement {
   const { snippet, width } = props;

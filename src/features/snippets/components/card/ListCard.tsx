@@ -7,8 +7,8 @@ import { CodePreview } from '../../../../shared/ui/code/CodePreview';
 import { Text } from '../../../../shared/ui/Text';
 import { LanguageLabel } from '../LanguageLabel';
 import { CardFrame } from './CardFrame';
-import type { SnippetCardProps } from './cardProps';
 import { CardTags } from './CardTags';
+import type { SnippetCardProps } from './snippetCardProps';
 
 const PADDING = 12;
 

@@ -1,15 +1,13 @@
-import { type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import type { Snippet } from '../../../../domain/snippet';
-import { useMessages } from '../../../../i18n/useMessages';
 import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
 import type { CodeMatch } from '../../../../shared/routes';
 import { colors, spacing } from '../../../../shared/theme/tokens';
 import { ScrollContent } from '../../../../shared/ui/ScrollContent';
-import { TagLabel } from '../../../../shared/ui/TagLabel';
 import { Text } from '../../../../shared/ui/Text';
-import { Touchable } from '../../../../shared/ui/Touchable';
 import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { TagLinks } from '../TagLinks';
 import { CodePanel } from './CodePanel';
 import { DetailMetadata } from './DetailMetadata';
 import { FillInButton } from './FillInButton';
@@ -20,7 +18,6 @@ interface DetailContentProps {
 }
 
 export function DetailContent({ snippet, match }: DetailContentProps): ReactElement {
-  const messages = useMessages();
   const { height } = useWindowLayout();
   const openSearch = useOpenSearch();
   const scrollRef = useRef<ScrollView>(null);
@@ -44,17 +41,7 @@ export function DetailContent({ snippet, match }: DetailContentProps): ReactElem
           </Text>
         )}
         {snippet.tags.length > 0 && (
-          <View style={styles.tags}>
-            {snippet.tags.map(tag => (
-              <Touchable
-                key={tag}
-                aria-label={messages.snippet.searchByTag(tag)}
-                onPress={() => openSearch({ tags: [tag] })}
-              >
-                <TagLabel text={tag} isLarge />
-              </Touchable>
-            ))}
-          </View>
+          <TagLinks tagNames={snippet.tags} onPress={tagName => openSearch({ tags: [tagName] })} style={styles.tags} />
         )}
       </View>
       <View key={match?.lineNumber} onLayout={match && revealMatch} style={styles.code}>
@@ -68,6 +55,6 @@ export function DetailContent({ snippet, match }: DetailContentProps): ReactElem
 
 const styles = StyleSheet.create({
   description: { marginTop: 4 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginBottom: -spacing.sm },
+  tags: { marginBottom: -spacing.sm },
   code: { gap: spacing.sm },
 });

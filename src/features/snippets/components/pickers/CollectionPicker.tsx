@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { getDefaultCollectionColor } from '../../../../domain/getDefaultCollectionColor';
 import { useMessages } from '../../../../i18n/useMessages';
 import { useServices } from '../../../../shared/hooks/useServices';
 import { PickerSheet, type PickerSheetProps } from '../../../../shared/ui/overlay/PickerSheet';
 import { QueryFallback } from '../../../../shared/ui/QueryFallback';
-import { getDefaultCollectionColor } from '../../getDefaultCollectionColor';
 import { useCollections } from '../../hooks/useCollections';
 
 type CollectionPickerProps = Pick<PickerSheetProps, 'title' | 'initialValues' | 'isMultiple' | 'onChange'>;

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { validateTag } from '../../../../domain/validation';
-import { ValidationError } from '../../../../domain/validationProblem';
+import { assertValid } from '../../../../domain/validationProblem';
 import { useMessages } from '../../../../i18n/useMessages';
 import { PickerSheet } from '../../../../shared/ui/overlay/PickerSheet';
 import { QueryFallback } from '../../../../shared/ui/QueryFallback';
 import { useTags } from '../../hooks/useTags';
 
 /** Only validates `name`: the repository creates a tag when a snippet first uses it. */
-async function acceptTagName(name: string): Promise<string> {
-  const problem = validateTag(name);
-  if (problem) {
-    throw new ValidationError(problem);
-  }
+async function parseTagName(name: string): Promise<string> {
+  assertValid(validateTag(name));
   return name;
 }
 
@@ -26,7 +23,7 @@ export function TagPicker({ onSelect }: { onSelect: (tagName: string) => void })
       emptyMessage={selection.noTags}
       options={(query.data ?? []).map(({ name, snippetCount }) => ({ value: name, label: name, count: snippetCount }))}
       fallback={query.data ? undefined : <QueryFallback query={query} />}
-      createOption={acceptTagName}
+      createOption={parseTagName}
       onChange={([tagName]) => onSelect(tagName)}
     />
   );

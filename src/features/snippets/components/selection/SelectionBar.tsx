@@ -5,7 +5,7 @@ import { useWindowLayout } from '../../../../shared/hooks/useWindowLayout';
 import { colors } from '../../../../shared/theme/tokens';
 import { BarButton } from '../../../../shared/ui/BarButton';
 import { BottomBar } from '../../../../shared/ui/BottomBar';
-import { useExportSnippets } from '../../../backup/hooks/useExport';
+import { useExportSnippets } from '../../../backup/hooks/useExportSnippets';
 import { useBulkActions } from '../../hooks/useBulkActions';
 import { useHiddenTabBar } from '../../hooks/useHiddenTabBar';
 

@@ -1,4 +1,4 @@
-import { ACCENT_COLORS } from '../../domain/settings';
+import { ACCENT_COLORS } from './settings';
 
 /** Successive collections cycle through the presets. */
 export function getDefaultCollectionColor(collectionCount: number): string {

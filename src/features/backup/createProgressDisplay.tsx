@@ -1,6 +1,6 @@
-import type { useOverlay } from '../../../shared/ui/overlay/OverlayProvider';
-import { ProgressDialog } from '../components/ProgressDialog';
-import type { FractionListener } from '../operations/progress';
+import type { useOverlay } from '../../shared/ui/overlay/OverlayProvider';
+import { ProgressDialog } from './components/ProgressDialog';
+import type { FractionListener } from './operations/progress';
 
 type ShowOverlay = ReturnType<typeof useOverlay>;
 
@@ -11,6 +11,8 @@ export interface ProgressDisplay {
   hideDialog(): void;
   /** Shows the dialog with an empty bar, and returns the listener that fills it. */
   startStep(title: string): FractionListener;
+  /** The dialog is hidden before the system's own sheet opens, and is never shown for a file of one page. */
+  createWriteListener(title: string): FractionListener;
 }
 
 export function createProgressDisplay(showOverlay: ShowOverlay): ProgressDisplay {
@@ -25,15 +27,18 @@ export function createProgressDisplay(showOverlay: ShowOverlay): ProgressDisplay
     }
   }
 
+  function hideDialog(): void {
+    overlay?.close();
+    overlay = null;
+  }
+
   return {
     showDialog,
-    hideDialog: () => {
-      overlay?.close();
-      overlay = null;
-    },
+    hideDialog,
     startStep: title => {
       showDialog(title, 0);
       return fraction => showDialog(title, fraction);
     },
+    createWriteListener: title => fraction => (fraction < 1 ? showDialog(title, fraction) : hideDialog()),
   };
 }
