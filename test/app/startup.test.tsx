@@ -1,7 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 import { CrashBoundary } from '../../src/app/CrashBoundary';
-import { createTestServices, flushUpdates, pressButton, pressElement, renderApp } from '../support/renderApp';
+import { flushUpdates } from '../support/clockHelpers';
+import { createTestServices } from '../support/createTestServices';
+import { pressButton, pressElement, sendAppToBackground } from '../support/eventHelpers';
+import { renderApp } from '../support/renderApp';
 
 async function renderAppWithOpenFailure() {
   const services = await createTestServices();
@@ -45,7 +48,7 @@ it('runs a pending VACUUM when the app goes to the background', async () => {
   await services.database.executeStatement('UPDATE settings SET is_vacuum_pending = 1');
   await renderApp(services);
 
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+  await sendAppToBackground();
   await flushUpdates();
 
   expect(services.database.statements).toContain('VACUUM');

@@ -1,23 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { createFakeDatabase } from '../fakes/createFakeDatabase';
-import { createFakeRepository } from '../fakes/createFakeRepository';
-import {
-  buildDraftContent,
-  buildLibraryRecords,
-  createSnippet,
-  listTitles,
-  mergeSnippets,
-  updateSnippet,
-} from './repositoryHelpers';
-
-let database;
-let repository;
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: 1_000 });
-  database = createFakeDatabase();
-  repository = await createFakeRepository(database);
-});
+import { buildDraftContent } from '../fakes/buildDraftContent';
+import { database, repository } from './repositoryFixture';
+import { buildLibraryRecords, createSnippet, listTitles, mergeSnippets, updateSnippet } from './repositoryHelpers';
 
 it('keeps content that would not pass validation', async () => {
   const content = buildDraftContent({ title: '', code: `\0\uD83D${'a'.repeat(200_001)}`, pendingTag: 'a b' });

@@ -1,12 +1,9 @@
-import { createFakeRepository } from '../fakes/createFakeRepository';
+import { repository } from './repositoryFixture';
 import { createSnippet, listVersionCodes, mergeSnippets, updateSnippet } from './repositoryHelpers';
 
-let repository;
 let snippetId;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: 1_000 });
-  repository = await createFakeRepository();
   snippetId = await createSnippet(repository, { code: 'v0' });
 });
 

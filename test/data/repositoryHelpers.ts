@@ -33,10 +33,6 @@ export function buildLibraryRecords(snippetOverrides, otherRecords = {}) {
   return { snippets, collections: [], tags: [], categories: [], ...otherRecords };
 }
 
-export function buildDraftContent(overrides = {}) {
-  return { ...buildSnippetInput(), pendingTag: '', isLanguageChosen: false, ...overrides };
-}
-
 export function createSnippet(repository, overrides = {}) {
   return repository.snippets.createSnippet(buildSnippetInput(overrides));
 }

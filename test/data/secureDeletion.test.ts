@@ -1,22 +1,9 @@
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { createFakeDatabase } from '../fakes/createFakeDatabase';
+import { buildDraftContent } from '../fakes/buildDraftContent';
 import { createFakeRepository } from '../fakes/createFakeRepository';
-import {
-  buildDraftContent,
-  buildLibraryRecords,
-  createSnippet,
-  mergeSnippets,
-  updateSnippet,
-} from './repositoryHelpers';
-
-let database;
-let repository;
-
-beforeEach(async () => {
-  database = createFakeDatabase();
-  repository = await createFakeRepository(database);
-});
+import { database, repository } from './repositoryFixture';
+import { buildLibraryRecords, createSnippet, mergeSnippets, updateSnippet } from './repositoryHelpers';
 
 function countVacuums() {
   return database.statements.filter(sql => sql === 'VACUUM').length;
@@ -98,7 +85,8 @@ it('erases the stale copies that moving rows between pages leaves behind', async
 describe('after a deletion from a file of over 1 MB', () => {
   beforeEach(async () => {
     await repository.drafts.saveDraft(null, buildDraftContent({ code: 'a'.repeat(1_100_000) }));
-    await deleteSnippetsAfterRowMoves();
+    await mergeSnippets(repository, [{ id: 'a' }, { id: 'b' }]);
+    await repository.snippets.deleteSnippets(['a']);
   });
 
   it('defers VACUUM', () => {
@@ -112,13 +100,14 @@ describe('after a deletion from a file of over 1 MB', () => {
   });
 
   it('runs VACUUM again for a deletion that was requested during one', async () => {
-    await Promise.all([repository.library.runPendingVacuum(), repository.snippets.deleteSnippets(['1'])]);
+    await Promise.all([repository.library.runPendingVacuum(), repository.snippets.deleteSnippets(['b'])]);
     await repository.library.runPendingVacuum();
 
     expect(countVacuums()).toBe(2);
   });
 
   it('erases the stale copies in runPendingVacuum, also after a restart', async () => {
+    await deleteSnippetsAfterRowMoves();
     const reopenedRepository = await createFakeRepository(database);
 
     await reopenedRepository.library.runPendingVacuum();

@@ -1,16 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { createFakeDatabase } from '../fakes/createFakeDatabase';
 import { createFakeRepository } from '../fakes/createFakeRepository';
+import { database, repository } from './repositoryFixture';
 import { buildCollectionRecord, buildLibraryRecords, mergeSnippets, readLibrary } from './repositoryHelpers';
-
-let database;
-let repository;
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: 1_000 });
-  database = createFakeDatabase();
-  repository = await createFakeRepository(database);
-});
 
 it('changes only the given settings and keeps them across a restart', async () => {
   await repository.settings.updateSettings({ fontSize: 20 });

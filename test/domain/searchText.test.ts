@@ -35,6 +35,8 @@ describe('parseSearchTerms', () => {
 describe('findMatchRanges', () => {
   it.each([
     ['Проверка Größe', 'проверка größe', ['Проверка', 'Größe']],
+    ['数据库连接池', '连接', ['连接']],
+    ['数据库连接池', '池', ['池']],
     ['İzmir cache', 'cache', ['cache']],
     ['İzmir cache', 'iz', ['İz']],
     ['cafe\u0301 re\u0301sume\u0301 menu', 'café menu', ['cafe\u0301', 'menu']],
@@ -43,10 +45,13 @@ describe('findMatchRanges', () => {
     ['\u1112\u1161\u11AB\u1100\u1173\u11AF text', '글 text', ['\u1100\u1173\u11AF', 'text']],
     ['\u0958 text', 'text', ['text']],
     ['🚀 deploy 🚀', 'deploy', ['deploy']],
-    ['a.*b axb', '.*', ['.*']],
     ['text', 'other', []],
   ])('in %j marks %j as %j', (text, query, expected) => {
     expect(listMatchedTexts(text, query)).toEqual(expected);
+  });
+
+  it.each(['%', 'row_id', '\\', 'c++', '(', '[', '.*', "'", '"'])('marks %s literally', query => {
+    expect(listMatchedTexts(`rowXid a${query}b`, query)).toEqual([query]);
   });
 
   it('sorts the ranges and merges those that overlap or touch', () => {

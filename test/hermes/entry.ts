@@ -5,7 +5,7 @@ import { validateSnippet } from '../../src/domain/validation';
 import { decodeFile } from '../../src/features/backup/operations/readDocumentText';
 import { FileRefusedError } from '../../src/formats/fileProblem';
 import { tokenizeLines } from '../../src/syntax';
-import { getRefusal, readFiles } from '../formats/readFiles';
+import { getRefusal, readFiles } from '../formats/formatHelpers';
 import { SAMPLE_FILES } from '../formats/sampleFiles';
 
 /** The Hermes command line's output function. */

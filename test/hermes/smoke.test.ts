@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { readFiles } from '../formats/readFiles';
+import { readFiles } from '../formats/formatHelpers';
 import { SAMPLE_FILES } from '../formats/sampleFiles';
 
 const BUNDLE_TIMEOUT_MS = 180_000;

@@ -6,10 +6,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-08T12:00') });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 it.each([
   ['2027-01-08T07:32', 'Today, 07:32', '今天 07:32'],
   ['2027-01-07T16:10', 'Yesterday, 16:10', '昨天 16:10'],

@@ -2,7 +2,7 @@ import { basename, dirname, parse } from 'node:path';
 import { name as appName } from '../../app.json';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { colors } from '../../src/shared/theme/tokens';
-import { findFiles, findNativeLibraryFiles, readText, readXml } from './projectFiles';
+import { findFiles, findNativeLibraryFiles, readText, readXml } from './projectHelpers';
 
 const SOURCE_DIRECTORY = 'android/app/src';
 const RESOURCE_DIRECTORY = `${SOURCE_DIRECTORY}/main/res`;

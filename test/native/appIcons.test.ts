@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { readText, readXml } from './projectFiles';
+import { readText, readXml } from './projectHelpers';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 

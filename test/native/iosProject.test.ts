@@ -3,7 +3,7 @@ import { XcodeProject } from '@bacons/xcode';
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
 import { colors } from '../../src/shared/theme/tokens';
-import { findFiles, findNativeLibraryFiles, readPlist, readText, readXml } from './projectFiles';
+import { findFiles, findNativeLibraryFiles, readPlist, readText, readXml } from './projectHelpers';
 
 const infoPlist = readPlist('ios/Snipwell/Info.plist');
 const project = XcodeProject.open('ios/Snipwell.xcodeproj/project.pbxproj').rootObject;

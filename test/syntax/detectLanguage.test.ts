@@ -1,5 +1,5 @@
 import { detectLanguage } from '../../src/syntax';
-import { LANGUAGE_KEYS, readSample } from './samples';
+import { LANGUAGE_KEYS, readSample } from './sampleHelpers';
 
 it.each(LANGUAGE_KEYS)('detects the %s sample', languageKey => {
   expect(detectLanguage(readSample(languageKey))).toBe(languageKey);

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { tokenizeLines } from '../../src/syntax';
 import { listColoredTokens } from './listColoredTokens';
-import { LANGUAGE_KEYS, readSample } from './samples';
+import { LANGUAGE_KEYS, readSample } from './sampleHelpers';
 
 const PROPERTY_OPTIONS = { seed: 46, numRuns: 60 };
 
-function joinTokens(code, languageKey) {
+function getLineTexts(code, languageKey) {
   return tokenizeLines(code, languageKey).map(line => line.map(token => token.text).join(''));
 }
 
@@ -63,13 +63,13 @@ it.each([
   ['yaml', '['],
 ])('keeps 200,000 characters of %s that repeat %j', (languageKey, unit) => {
   const code = ''.padEnd(200_000, unit);
-  expect(joinTokens(code, languageKey).join('\n')).toBe(code);
+  expect(getLineTexts(code, languageKey).join('\n')).toBe(code);
 });
 
 describe.each(LANGUAGE_KEYS)('%s', languageKey => {
   it('returns tokens that concatenate to each line', () => {
     const property = fc.property(createCodeArbitrary(languageKey), code => {
-      expect(joinTokens(code, languageKey)).toEqual(code.split('\n'));
+      expect(getLineTexts(code, languageKey)).toEqual(code.split('\n'));
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, enterText, pressButton, pressControl, pressTab, renderLibrary } from '../../support/renderApp';
-import { getCountLabels, moveSlider, pickFile, readLibraryTitles, renderSettings } from '../settings/renderSettings';
-import { buildFileSnippets, buildFileText } from './operations/createOperationServices';
+import { advanceTime } from '../../support/clockHelpers';
+import { enterText, pressButton, pressControl, pressTab } from '../../support/eventHelpers';
+import { renderLibrary } from '../../support/renderApp';
+import { getCountLabels, moveSlider, pickFile, readLibraryTitles, renderSettings } from '../settings/settingsHelpers';
+import { buildFileSnippets, buildFileText } from './operations/operationHelpers';
 
 const STORED_SNIPPETS = [{ title: 'Stored' }];
 const BACKUP_SETTINGS = { fontSize: 20, accentColor: '#bc9cff', viewMode: 'list', sortMode: 'title' };
@@ -48,14 +50,15 @@ async function deleteAllData() {
 }
 
 describe('restore warning', () => {
-  it.each(['On this device, 1 snippet', 'In the backup, 0 snippets', 'Backup date, Dec 12, 2026, 09:14'])(
-    'shows "%s"',
-    async expectedLabel => {
-      await pickBackup({ snippets: [] });
+  it('shows both counts and the date of the backup', async () => {
+    await pickBackup({ snippets: [] });
 
-      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getAllByRole('group').map(row => row.props['aria-label'])).toEqual([
+      'On this device, 1 snippet',
+      'In the backup, 0 snippets',
+      'Backup date, Dec 12, 2026, 09:14',
+    ]);
+  });
 
   it('changes nothing when it is canceled', async () => {
     await pickBackup();

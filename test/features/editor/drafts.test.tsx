@@ -1,34 +1,26 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { buildDraftContent } from '../../fakes/buildDraftContent';
+import { advanceTime, flushUpdates } from '../../support/clockHelpers';
+import { createTestServices } from '../../support/createTestServices';
 import {
-  advanceTime,
-  createTestServices,
   enterText,
-  flushUpdates,
-  PHONE,
   pressBackButton,
   pressButton,
   pressControl,
   pressTab,
-  renderApp,
-  TABLET_LANDSCAPE,
-} from '../../support/renderApp';
+  sendAppToBackground,
+} from '../../support/eventHelpers';
+import { renderApp } from '../../support/renderApp';
 import { seedSnippets } from '../../support/seedSnippets';
-import {
-  buildDraft,
-  fillRequiredFields,
-  openNewSnippet,
-  openStoredSnippet,
-  pressNewSnippet,
-  readSnippets,
-} from './editorActions';
+import { PHONE, TABLET_LANDSCAPE } from '../../support/windowHelpers';
+import { fillRequiredFields, openNewSnippet, openStoredSnippet, pressNewSnippet, readSnippets } from './editorHelpers';
 
 const DRAFT_DELAY_MS = 500;
 
 async function resumeDraftOfStoredSnippet() {
   const services = await createTestServices();
   const [snippetId] = await seedSnippets(services.repository, [{ code: 'stored code' }]);
-  await services.repository.drafts.saveDraft(snippetId, buildDraft({ code: 'draft code' }));
+  await services.repository.drafts.saveDraft(snippetId, buildDraftContent({ code: 'draft code' }));
   await renderApp(services);
   await pressButton('Continue');
   return services;
@@ -49,9 +41,7 @@ describe('writing', () => {
     const { repository } = await openNewSnippet();
     await enterText('Tags', 'one,tw');
 
-    await act(async () => {
-      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
-    });
+    await sendAppToBackground();
 
     expect(await repository.drafts.getDraft(null)).toMatchObject({ tags: ['one'], pendingTag: 'tw' });
   });
@@ -189,7 +179,7 @@ describe('resuming', () => {
   it.each([PHONE, TABLET_LANDSCAPE])('saves a draft to the collection that it was resumed from at %j', async size => {
     const services = await createTestServices();
     await services.repository.collections.createCollection({ name: 'Work', color: '#58a6ff' });
-    await services.repository.drafts.saveDraft(null, buildDraft({ title: 'Resumed' }));
+    await services.repository.drafts.saveDraft(null, buildDraftContent({ title: 'Resumed' }));
     await renderApp(services, size);
     await pressTab(/Collections/);
     await pressButton(/^Work/);

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, flushUpdates, pressTab, renderApp } from '../../support/renderApp';
-import { moveSlider, renderSettings } from './renderSettings';
+import { advanceTime, flushUpdates } from '../../support/clockHelpers';
+import { pressTab } from '../../support/eventHelpers';
+import { renderApp } from '../../support/renderApp';
+import { moveSlider, renderSettings } from './settingsHelpers';
 
 const SAVE_DELAY_MS = 300;
 const PLAIN_SNIPPET = { language: 'plaintext', code: 'card code' };

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import type { SnippetInput } from '../../../src/domain/snippet';
+import { advanceTime } from '../../support/clockHelpers';
+import { enterText, pressButton, pressControl } from '../../support/eventHelpers';
 import { getListedTitles } from '../../support/getListedTitles';
-import { advanceTime, enterText, pressButton, pressControl, renderLibrary } from '../../support/renderApp';
+import { renderLibrary } from '../../support/renderApp';
 
 const KEYWORD_STYLE = { color: '#ff7b72' };
 
 async function renderDetail(input: Partial<SnippetInput> = {}) {
-  const app = await renderLibrary([{ title: 'Build', ...input }]);
+  const services = await renderLibrary([{ title: 'Build', ...input }]);
   await pressButton(/^Build, /);
-  return app;
+  return services;
 }
 
 async function deleteOpenSnippet() {

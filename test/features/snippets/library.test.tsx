@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createTestServices } from '../../support/createTestServices';
+import { pressButton, pressControl } from '../../support/eventHelpers';
 import { getListedTitles } from '../../support/getListedTitles';
-import { createTestServices, pressButton, pressControl, renderApp, renderLibrary } from '../../support/renderApp';
+import { renderApp, renderLibrary } from '../../support/renderApp';
 import { seedSnippets } from '../../support/seedSnippets';
 
 describe('list', () => {

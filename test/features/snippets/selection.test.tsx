@@ -1,14 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { SnippetInput } from '../../../src/domain/snippet';
+import { enterText, pressBackButton, pressButton, pressControl, sendEvent } from '../../support/eventHelpers';
 import { getListedTitles } from '../../support/getListedTitles';
-import {
-  enterText,
-  flushUpdates,
-  pressBackButton,
-  pressButton,
-  pressControl,
-  renderLibrary,
-} from '../../support/renderApp';
+import { renderLibrary } from '../../support/renderApp';
 
 async function selectAllSnippets() {
   await pressButton('Select snippets');
@@ -16,16 +10,15 @@ async function selectAllSnippets() {
 }
 
 async function renderSelection(inputs: Partial<SnippetInput>[] = [{ title: 'First' }, { title: 'Second' }]) {
-  const app = await renderLibrary(inputs);
+  const services = await renderLibrary(inputs);
   await selectAllSnippets();
-  return app;
+  return services;
 }
 
 it('selects a card on a long press', async () => {
   await renderLibrary([{ title: 'First' }]);
 
-  fireEvent(screen.getByRole('button', { name: 'First, Python' }), 'longPress');
-  await flushUpdates();
+  await sendEvent('First, Python', 'longPress');
 
   expect(screen.getByRole('checkbox', { name: 'First, Python' })).toBeChecked();
 });
@@ -72,18 +65,18 @@ it('shows the empty Library after deleting every snippet under the Favorites fil
 
 describe('Android Back', () => {
   it('ends selection mode', async () => {
-    const app = await renderSelection();
+    const services = await renderSelection();
 
-    await pressBackButton(app);
+    await pressBackButton(services);
 
     expect(screen.queryByText('2 selected')).toBeNull();
   });
 
   it('closes a sheet before it ends selection mode', async () => {
-    const app = await renderSelection();
+    const services = await renderSelection();
     await pressButton('Add tag');
 
-    await pressBackButton(app);
+    await pressBackButton(services);
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
@@ -124,8 +117,7 @@ describe('bulk actions', () => {
     await pressButton('Add to collection');
     await enterText('Find or create a collection', 'deploy');
 
-    fireEvent(screen.getByLabelText('Find or create a collection'), 'submitEditing');
-    await flushUpdates();
+    await sendEvent('Find or create a collection', 'submitEditing');
 
     expect(await repository.collections.listCollections()).toMatchObject([{ name: 'Deploy', snippetCount: 2 }]);
   });

@@ -1,21 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { pressBackButton, pressButton, pressControl, pressTab } from '../../support/eventHelpers';
 import { getListedTitles } from '../../support/getListedTitles';
-import {
-  PHONE,
-  pressBackButton,
-  pressButton,
-  pressControl,
-  pressTab,
-  renderLibrary,
-  resizeWindow,
-  TABLET_LANDSCAPE,
-  TABLET_PORTRAIT,
-} from '../../support/renderApp';
+import { renderLibrary } from '../../support/renderApp';
+import { PHONE, resizeWindow, TABLET_LANDSCAPE, TABLET_PORTRAIT } from '../../support/windowHelpers';
 
 async function renderOpenSnippet(windowSize: typeof TABLET_PORTRAIT) {
-  const app = await renderLibrary([{ title: 'Build' }], windowSize);
+  const services = await renderLibrary([{ title: 'Build' }], windowSize);
   await pressButton('Build, Python');
-  return app;
+  return services;
 }
 
 it('shows a prompt in the detail pane until a snippet is opened', async () => {
@@ -37,9 +29,9 @@ it('covers the list with the detail in portrait', async () => {
 });
 
 it('returns to the list on Android Back in portrait', async () => {
-  const app = await renderOpenSnippet(TABLET_PORTRAIT);
+  const services = await renderOpenSnippet(TABLET_PORTRAIT);
 
-  await pressBackButton(app);
+  await pressBackButton(services);
 
   expect(getListedTitles()).toEqual(['Build']);
 });

@@ -1,17 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { createTestServices } from '../../support/createTestServices';
+import { enterText, pressButton, pressControl, pressTab } from '../../support/eventHelpers';
 import { getListedTitles } from '../../support/getListedTitles';
-import {
-  createTestServices,
-  enterText,
-  pressButton,
-  pressControl,
-  pressTab,
-  renderApp,
-  renderLibrary,
-  resizeWindow,
-} from '../../support/renderApp';
+import { renderApp, renderLibrary } from '../../support/renderApp';
 import { seedSnippets } from '../../support/seedSnippets';
+import { resizeWindow } from '../../support/windowHelpers';
 
 async function openTaxonomy(tabName: string) {
   await pressTab('Settings');

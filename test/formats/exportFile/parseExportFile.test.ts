@@ -1,5 +1,5 @@
 import { readSettings } from '../../../src/formats/exportFile/readSettings';
-import { buildExportFile, getRefusal, readJson } from '../readFiles';
+import { buildExportFile, getRefusal, readJson } from '../formatHelpers';
 
 function readSnippet(fields) {
   const file = buildExportFile({ snippets: [{ title: 'List', code: 'ls', ...fields }] });

@@ -1,4 +1,4 @@
-import { readJson } from '../readFiles';
+import { readJson } from '../formatHelpers';
 
 function readGist(fields) {
   return readJson('gist', [{ id: '1', files: { 'a.py': { language: null, content: 'a' } }, ...fields }]);

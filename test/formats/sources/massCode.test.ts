@@ -1,4 +1,4 @@
-import { getRefusal, readFiles, readJson } from '../readFiles';
+import { getRefusal, readFiles, readJson } from '../formatHelpers';
 import { SAMPLE_FILES } from '../sampleFiles';
 
 function readDatabase(folders, ...entries) {

@@ -1,4 +1,4 @@
-import { readFiles, readJson } from '../readFiles';
+import { readFiles, readJson } from '../formatHelpers';
 import { SAMPLE_FILES } from '../sampleFiles';
 
 describe('SnippetsLab files', () => {

@@ -1,4 +1,4 @@
-import { getRefusal, readFiles, readJson } from '../readFiles';
+import { getRefusal, readFiles, readJson } from '../formatHelpers';
 
 describe('VS Code files', () => {
   it('keeps both snippets of a duplicate key', () => {

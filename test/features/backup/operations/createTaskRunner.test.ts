@@ -4,10 +4,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 it('waits for a timer once the tasks have used a time slice', async () => {
   const runTask = jest.fn(() => jest.setSystemTime(Date.now() + 30));
 

@@ -1,15 +1,15 @@
 import { backUpLibrary, exportSnippets } from '../../../../src/features/backup/operations/exportLibrary';
 import { buildSnippetInput } from '../../../fakes/buildSnippetInput';
 import { SAMPLE_FILES } from '../../../formats/sampleFiles';
+import { createTestServices } from '../../../support/createTestServices';
 import {
   buildFileSnippets,
   buildFileText,
   createBackupText,
-  createOperationServices,
   getRefusalMessage,
   importContent,
   restoreContent,
-} from './createOperationServices';
+} from './operationHelpers';
 
 const NOW = new Date(2025, 2, 9, 23, 30);
 
@@ -17,11 +17,7 @@ let services;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
-  services = await createOperationServices();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
+  services = await createTestServices();
 });
 
 function seedLibrary(snippets, collections = []) {

@@ -3,20 +3,20 @@ import { applyImport, planImport } from '../../../../src/features/backup/operati
 import { en } from '../../../../src/i18n/en';
 import { zh } from '../../../../src/i18n/zh';
 import { SAMPLE_FILES } from '../../../formats/sampleFiles';
+import { createTestServices } from '../../../support/createTestServices';
 import {
   buildFileSnippets,
   buildFileText,
-  createOperationServices,
   importContent,
   importDocuments,
   pickDocuments,
-  readLibrary,
-} from './createOperationServices';
+  readSnapshot,
+} from './operationHelpers';
 
 let services;
 
 beforeEach(async () => {
-  services = await createOperationServices();
+  services = await createTestServices();
 });
 
 function importSnippets(...snippets) {
@@ -28,7 +28,7 @@ function formatNotices({ notices }, messages = en) {
 }
 
 async function listCodes() {
-  return (await readLibrary(services)).snippets.map(snippet => snippet.code).sort();
+  return (await readSnapshot(services)).snippets.map(snippet => snippet.code).sort();
 }
 
 describe('importing an export file', () => {
@@ -50,7 +50,7 @@ describe('importing an export file', () => {
 
   it('stores a repaired tag and lists it as adjusted', async () => {
     const report = await importSnippets({ ...storedSnippet, tags: ['File System'] });
-    expect((await readLibrary(services)).snippets[0].tags).toEqual(['file-system']);
+    expect((await readSnapshot(services)).snippets[0].tags).toEqual(['file-system']);
     expect(formatNotices(report)).toEqual([
       { status: 'adjusted', title: 'A', reason: 'The tag “File System” became “file-system”.' },
     ]);
@@ -90,14 +90,14 @@ describe('importing an export file', () => {
     await importSnippets(storedSnippet);
     const collections = [{ name: 'Work', snippetIds: ['a', 'unknown'] }];
     await importContent(services, buildFileText({ snippets: [storedSnippet], collections }));
-    expect((await readLibrary(services)).collections).toMatchObject([
+    expect((await readSnapshot(services)).collections).toMatchObject([
       { name: 'Work', memberships: [{ snippetId: 'a' }] },
     ]);
   });
 
   it('does not apply the settings of a backup', async () => {
     await importContent(services, SAMPLE_FILES.backup.text);
-    expect((await readLibrary(services)).settings.fontSize).toBe(13);
+    expect((await readSnapshot(services)).settings.fontSize).toBe(13);
   });
 
   it('changes nothing when the commit fails', async () => {
@@ -106,7 +106,7 @@ describe('importing an export file', () => {
     services.database.failOnSql(/^COMMIT/);
     await expect(applyImport(services, plan)).rejects.toThrow('SQLITE_FULL');
     services.database.clearFailure();
-    expect(await readLibrary(services)).toMatchObject({ snippets: [], collections: [], tags: [], categories: [] });
+    expect(await readSnapshot(services)).toMatchObject({ snippets: [], collections: [], tags: [], categories: [] });
   });
 
   it('reports rising progress up to 1 while it reads and writes 800 snippets', async () => {

@@ -4,7 +4,8 @@ import { applyRestore } from '../../../../src/features/backup/operations/restore
 import { FileRefusedError } from '../../../../src/formats/fileProblem';
 import { en } from '../../../../src/i18n/en';
 import { SAMPLE_FILES } from '../../../formats/sampleFiles';
-import { createBackupText, createOperationServices, importDocuments, inspectContent } from './createOperationServices';
+import { createTestServices } from '../../../support/createTestServices';
+import { createBackupText, importDocuments, inspectContent } from './operationHelpers';
 
 const RUN_PARAMETERS = { seed: 1, numRuns: 150 };
 const VALUE_PATTERN = /"(?:[^"\\]|\\.)*"|\[[^[\]]*\]|\w+/g;
@@ -56,7 +57,7 @@ async function restoreIfValid(services, content) {
 it.each(Object.entries(SAMPLE_FILES))(
   'imports or refuses each mutation of the %s sample, and the library stays restorable',
   async (_key, { source, name, text }) => {
-    const services = await createOperationServices();
+    const services = await createTestServices();
     await fc.assert(
       fc.asyncProperty(createMutationArbitrary(text), async content => {
         expect(await listMessages(importDocuments(services, source, { name, content }))).not.toContain('');
@@ -68,7 +69,7 @@ it.each(Object.entries(SAMPLE_FILES))(
 );
 
 it('restores or refuses each mutation of a backup', async () => {
-  const services = await createOperationServices();
+  const services = await createTestServices();
   await fc.assert(
     fc.asyncProperty(createMutationArbitrary(SAMPLE_FILES.backup.text), async content => {
       expect(await listMessages(restoreIfValid(services, content))).not.toContain('');

@@ -1,19 +1,13 @@
 import { SAMPLE_FILES } from '../../../formats/sampleFiles';
-import {
-  buildFileText,
-  createOperationServices,
-  getRefusalMessage,
-  importContent,
-  importDocuments,
-  readLibrary,
-} from './createOperationServices';
+import { createTestServices } from '../../../support/createTestServices';
+import { buildFileText, getRefusalMessage, importContent, importDocuments, readSnapshot } from './operationHelpers';
 
 const CLEAN_TEXT = SAMPLE_FILES.backup.text;
 
 let services;
 
 beforeEach(async () => {
-  services = await createOperationServices();
+  services = await createTestServices();
 });
 
 function reverseKeys(_key, value) {
@@ -28,11 +22,11 @@ describe('accepted files', () => {
     ['another key order', JSON.stringify(JSON.parse(CLEAN_TEXT), reverseKeys, 2)],
     ['no indentation', JSON.stringify(JSON.parse(CLEAN_TEXT))],
   ])('imports the same snippets from a file with %s', async (_description, content) => {
-    const referenceServices = await createOperationServices();
+    const referenceServices = await createTestServices();
     await importContent(referenceServices, CLEAN_TEXT);
 
     expect((await importContent(services, content)).addedCount).toBe(1);
-    expect((await readLibrary(services)).snippets).toEqual((await readLibrary(referenceServices)).snippets);
+    expect((await readSnapshot(services)).snippets).toEqual((await readSnapshot(referenceServices)).snippets);
   });
 
   it.each([
@@ -47,7 +41,7 @@ describe('accepted files', () => {
     const code = '池'.repeat(200_000);
     await importContent(services, buildFileText({ snippets: [{ title: 'Pool', code }] }));
     expect(services.fileSystem.readBytes).toHaveBeenCalledTimes(3);
-    expect((await readLibrary(services)).snippets[0].code).toBe(code);
+    expect((await readSnapshot(services)).snippets[0].code).toBe(code);
   });
 });
 
@@ -72,7 +66,7 @@ describe('refused files', () => {
       title: 'Not a valid snippet file.',
       cause,
     });
-    expect((await readLibrary(services)).snippetCount).toBe(0);
+    expect((await readSnapshot(services)).snippetCount).toBe(0);
   });
 
   it('refuses a newer schemaVersion', async () => {

@@ -1,19 +1,19 @@
 import { applyImport } from '../../../../src/features/backup/operations/importLibrary';
 import { SAMPLE_FILES } from '../../../formats/sampleFiles';
+import { createTestServices } from '../../../support/createTestServices';
 import {
   buildFileSnippets,
   buildFileText,
-  createOperationServices,
   importContent,
   inspectContent,
-  readLibrary,
+  readSnapshot,
   restoreContent,
-} from './createOperationServices';
+} from './operationHelpers';
 
 let services;
 
 beforeEach(async () => {
-  services = await createOperationServices();
+  services = await createTestServices();
   await importContent(services, buildFileText({ snippets: buildFileSnippets(8, 'stored') }));
 });
 
@@ -24,7 +24,7 @@ describe('inspectBackup', () => {
       status: 'restorable',
       restorePlan: { backupSnippetCount: 0, storedSnippetCount: 8, exportedAt: 5_000 },
     });
-    expect((await readLibrary(services)).snippetCount).toBe(8);
+    expect((await readSnapshot(services)).snippetCount).toBe(8);
   });
 
   it('refuses a backup with an invalid item, and names the item', async () => {
@@ -42,7 +42,7 @@ describe('inspectBackup', () => {
     );
     expect(status).toBe('notBackup');
     await applyImport(services, importPlan);
-    expect((await readLibrary(services)).snippetCount).toBe(10);
+    expect((await readSnapshot(services)).snippetCount).toBe(10);
   });
 
   it('rejects a file that is not a snippet file', async () => {
@@ -53,17 +53,17 @@ describe('inspectBackup', () => {
 describe('applyRestore', () => {
   it('replaces the library and the settings', async () => {
     expect(await restoreContent(services, SAMPLE_FILES.backup.text)).toMatchObject({ addedCount: 1, failedCount: 0 });
-    expect(await readLibrary(services)).toMatchObject({
+    expect(await readSnapshot(services)).toMatchObject({
       snippets: [{ id: 'snippet-1' }],
       settings: { fontSize: 20, accentColor: '#7cd992', viewMode: 'list', sortMode: 'title', locale: 'zh' },
     });
   });
 
   it('changes nothing when the commit fails', async () => {
-    const libraryBefore = await readLibrary(services);
+    const libraryBefore = await readSnapshot(services);
     services.database.failOnSql(/^COMMIT/);
     await expect(restoreContent(services, SAMPLE_FILES.backup.text)).rejects.toThrow('SQLITE_FULL');
     services.database.clearFailure();
-    expect(await readLibrary(services)).toEqual(libraryBefore);
+    expect(await readSnapshot(services)).toEqual(libraryBefore);
   });
 });
