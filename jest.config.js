@@ -12,6 +12,21 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
+  // Each lookup of a global inside Jest's sandbox is a native call. These become module parameters instead.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+    'WeakMap',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', '<rootDir>/test/setup.js'],
   testEnvironment: '<rootDir>/test/environment.js',
   testMatch: ['**/*.test.ts?(x)'],
