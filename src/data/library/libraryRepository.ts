@@ -7,12 +7,23 @@ import { mergeRecords } from './mergeRecords';
 import { openSnapshot } from './openSnapshot';
 import { planMerge } from './planMerge';
 
-/** Deleting from these cascades to every other table but `settings`. */
-const PARENT_TABLES = ['draft', 'snippet', 'collection', 'tag', 'category'];
+/** Every table but `settings`. Children come first: one pass over each is faster than a cascade from every snippet. */
+const LIBRARY_TABLES = [
+  'draft',
+  'membership',
+  'snippet_tag',
+  'snippet_version',
+  'snippet_search',
+  'snippet_code',
+  'snippet',
+  'collection',
+  'tag',
+  'category',
+];
 
 async function clearLibrary(transaction: StatementExecutor, titleOrder: TitleOrder): Promise<void> {
   titleOrder.invalidateAll();
-  for (const table of PARENT_TABLES) {
+  for (const table of LIBRARY_TABLES) {
     await transaction.executeStatement(`DELETE FROM ${table}`);
   }
 }
