@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import { colors, CONTENT_PADDING, spacing } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const MIN_CONTENT_WIDTH = 180;
 
 interface BannerProps {
   icon: IconName;
@@ -19,14 +21,16 @@ interface BannerProps {
 /** A notice above a screen's list. */
 export function Banner({ icon, iconColor, title, message, style, children }: BannerProps): ReactElement {
   const { gutter } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Card style={[styles.banner, { marginHorizontal: gutter }, style]}>
-      <View accessible style={styles.content}>
+      <View accessible style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon name={icon} size={20} color={iconColor} />
         <View style={styles.labels}>
           <Text variant="label">{title}</Text>
           {message !== undefined && (
-            <Text variant="caption" color={colors.secondaryForeground} numberOfLines={2}>
+            <Text variant="caption" color={colors.secondaryForeground} numberOfLines={3}>
               {message}
             </Text>
           )}
@@ -48,8 +52,8 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexBasis: 180,
     flexGrow: 1,
+    flexShrink: 1,
     gap: spacing.sm,
     paddingLeft: CONTENT_PADDING,
     paddingVertical: spacing.sm,

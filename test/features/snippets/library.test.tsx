@@ -94,6 +94,12 @@ describe('card', () => {
     expect(screen.getByText('+3')).toBeOnTheScreen();
   });
 
+  it('shows the time of the last edit when there are no tags', async () => {
+    await renderLibrary([{ tags: [] }]);
+
+    expect(screen.getByText('Just now')).toBeOnTheScreen();
+  });
+
   it('shows an unknown language key as written', async () => {
     await renderLibrary([{ title: 'Legacy', language: 'cobol85' }]);
 

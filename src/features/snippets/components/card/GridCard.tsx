@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PREVIEW_LINE_COUNT } from '../../../../domain/snippet';
-import { MIN_TOUCH_SIZE, spacing } from '../../../../shared/theme/tokens';
+import { formatRelativeTime } from '../../../../i18n/formatTime';
+import { useMessages } from '../../../../i18n/useMessages';
+import { colors, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../../shared/theme/tokens';
 import { CodePreview } from '../../../../shared/ui/code/CodePreview';
 import { Text } from '../../../../shared/ui/Text';
 import { LanguageLabel } from '../LanguageLabel';
@@ -11,6 +13,8 @@ import type { SnippetCardProps } from './snippetCardProps';
 
 export const GridCard = memo(function GridCardView(props: SnippetCardProps): ReactElement {
   const { snippet, width } = props;
+  const messages = useMessages();
+
   return (
     <CardFrame {...props} flagButtonsOffsets={{ left: 0, bottom: 0 }} copyButtonOffsets={{ right: 0, bottom: 0 }}>
       <View style={styles.header}>
@@ -27,7 +31,19 @@ export const GridCard = memo(function GridCardView(props: SnippetCardProps): Rea
         isCompact
       />
       <View style={styles.footer}>
-        <CardTags tags={snippet.tags} width={width - 2 * spacing.sm} />
+        {snippet.tags.length > 0 ? (
+          <CardTags tags={snippet.tags} width={width - 2 * spacing.sm} />
+        ) : (
+          <Text
+            variant="tag"
+            color={colors.mutedForeground}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.time}
+          >
+            {formatRelativeTime(snippet.updatedAt, messages)}
+          </Text>
+        )}
       </View>
     </CardFrame>
   );
@@ -37,4 +53,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs + 2 },
   title: { fontSize: 14 },
   footer: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: MIN_TOUCH_SIZE - 2 },
+  time: { paddingVertical: 2 },
 });
