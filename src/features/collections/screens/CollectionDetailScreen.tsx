@@ -10,6 +10,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { QueryFallback } from '../../../shared/ui/QueryFallback';
 import { Screen } from '../../../shared/ui/Screen';
 import { SnippetBrowser } from '../../snippets/components/list/SnippetBrowser';
+import { NewSnippetButton } from '../../snippets/components/NewSnippetButton';
 import { SplitView } from '../../snippets/components/SplitView';
 import { useCollections } from '../../snippets/hooks/useCollections';
 import { CollectionBanner } from '../components/CollectionBanner';
@@ -17,7 +18,7 @@ import { useCollectionMenu } from '../hooks/useCollectionMenu';
 
 export function CollectionDetailScreen({ navigation, route }: StackScreenProps<'CollectionDetail'>): ReactElement {
   const { collectionId } = route.params;
-  const { collections, library } = useMessages();
+  const { collections } = useMessages();
   const showMenu = useCollectionMenu();
   const isFocused = useIsFocused();
   const query = useCollections(isFocused);
@@ -61,11 +62,7 @@ export function CollectionDetailScreen({ navigation, route }: StackScreenProps<'
         label={collections.addSnippets}
         onPress={() => navigation.navigate('AddSnippets', { collectionId })}
       />
-      <Button
-        icon="add"
-        label={library.newSnippet}
-        onPress={() => navigation.navigate('Editor', { snippetId: null, collectionId })}
-      />
+      <NewSnippetButton collectionId={collectionId} />
     </EmptyState>
   );
 

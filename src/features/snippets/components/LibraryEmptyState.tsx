@@ -7,6 +7,7 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { TextButton } from '../../../shared/ui/TextButton';
 import { useImportJson } from '../../backup/hooks/useImportJson';
 import { EditorIllustration } from './EditorIllustration';
+import { NewSnippetButton } from './NewSnippetButton';
 
 /** In a shorter window the illustration would push the buttons out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 640;
@@ -23,12 +24,7 @@ export function LibraryEmptyState(): ReactElement {
       title={library.emptyTitle}
       message={library.emptyMessage}
     >
-      <Button
-        variant="primary"
-        icon="add"
-        label={library.newSnippet}
-        onPress={() => navigation.navigate('Editor', { snippetId: null })}
-      />
+      <NewSnippetButton variant="primary" />
       <Button icon="download" label={library.importFile} onPress={importJson} />
       <TextButton label={library.importFromApp} onPress={() => navigation.navigate('ImportSources')} />
     </EmptyState>
